@@ -1,0 +1,67 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+/** Imports run one way: test → dev → frontend, backend → core. */
+const FORBIDDEN_IMPORTS = {
+  core: ['frontend', 'backend', 'dev', 'test'],
+  frontend: ['backend', 'dev', 'test'],
+  backend: ['frontend', 'dev', 'test'],
+  dev: ['test'],
+};
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/dist-native', '**/.expo', '**/test-results']),
+  expo,
+  {
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'test/tsconfig.json' } },
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })) },
+      ],
+    },
+  },
+  {
+    files: ['{core,frontend,backend,dev}/**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['{core,frontend,backend}/**'],
+    rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
+  },
+  {
+    files: ['core/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*'] }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Rules are given the time as an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['frontend/**'],
+    ignores: ['frontend/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/#[0-9a-f]{6}|rgba?\\(/i]', message: 'Colours live in theme/.' },
+      ],
+    },
+  },
+);

@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('../frontend', import.meta.url)) } },
+  test: {
+    include: ['{core,backend,device}/**/*.test.ts'],
+    setupFiles: ['./fixtures/seedProperties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
