@@ -1,0 +1,94 @@
+import {
+  boolean,
+  number,
+  string,
+  type BooleanSchema,
+  type NumberSchema,
+  type StringSchema,
+} from 'yup';
+import { isInstant } from '../time/instant';
+import { isPlainDate } from '../time/plainDate';
+import { isWallTime } from '../time/wallTime';
+
+// PostgreSQL can store neither a NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+
+function checkedText(
+  label: string,
+  problem: string,
+  isValid: (value: string) => boolean,
+): StringSchema {
+  return string()
+    .label(label)
+    .typeError('${label} must be text')
+    .test('form', `\${label} ${problem}`, (value) => typeof value !== 'string' || isValid(value));
+}
+
+export function text(label: string, maxLength: number): StringSchema {
+  return checkedText(
+    label,
+    'has a character that can’t be saved',
+    (value) => !UNSTORABLE.test(value),
+  ).max(maxLength, '${label} can have at most ${max} characters');
+}
+
+export function requiredText(label: string, maxLength: number): StringSchema<string> {
+  const message = '${label} is required';
+  return text(label, maxLength).defined(message).nonNullable(message).matches(/\S/, message);
+}
+
+export function choice<const Option extends string>(
+  label: string,
+  options: readonly Option[],
+): StringSchema<Option | undefined> {
+  return string().label(label).typeError('${label} must be text').oneOf(options);
+}
+
+export function wholeNumber(label: string, min: number, max: number): NumberSchema {
+  const message = `\${label} must be a whole number from ${min} to ${max}`;
+  return number()
+    .label(label)
+    .typeError(message)
+    .integer(message)
+    .min(min, message)
+    .max(max, message);
+}
+
+export function flag(label: string): BooleanSchema {
+  return boolean().label(label).typeError('${label} must be true or false');
+}
+
+export function uuid(label: string): StringSchema {
+  return checkedText(label, 'must be a UUID', (value) => UUID.test(value));
+}
+
+export function instant(label: string): StringSchema {
+  return checkedText(label, 'must be a real date and time', isInstant);
+}
+
+export function plainDate(label: string): StringSchema {
+  return checkedText(label, 'must be a real date', isPlainDate);
+}
+
+export function dateOrInstant(label: string): StringSchema {
+  return checkedText(
+    label,
+    'must be a real date',
+    (value) => isPlainDate(value) || isInstant(value),
+  );
+}
+
+export function wallTime(label: string): StringSchema {
+  return checkedText(label, 'must be a time such as 08:30', isWallTime);
+}
+
+export function hexColor(label: string): StringSchema {
+  return checkedText(label, 'must be # and six hex digits', (value) =>
+    /^#[0-9a-f]{6}$/i.test(value),
+  );
+}
+
+export function webAddress(label: string): StringSchema {
+  return text(label, 2000).matches(/^https?:\/\/\S+$/i, '${label} must be a web address');
+}
