@@ -14,6 +14,8 @@ export const repeatEntity = defineEntity({
     startsOn: plainDate('First date').defined(),
     endsOn: plainDate('Last date').nullable().default(null),
     dueTime: wallTime('Due time').nullable().default(null),
+    /** Where it was last changed "from here on". Occurrences up to this date stay as they are. */
+    appliesAfter: plainDate('Date of the last change').nullable().default(null),
   },
 });
 

@@ -1,11 +1,15 @@
+import { object } from 'yup';
 import { defineEntity, type RecordFrom } from './entity';
 import {
   choice,
   dateOrInstant,
+  flag,
   instant,
+  plainDate,
   requiredText,
   text,
   uuid,
+  wallTime,
   webAddress,
   wholeNumber,
 } from './fields';
@@ -28,8 +32,23 @@ export const submissionEntity = defineEntity({
     googleTaskId: text('Google task', 200).nullable().default(null),
     estimateMinutes: wholeNumber('Estimate', 1, 6000).nullable().default(null),
     repeatId: uuid('Repeat').nullable().default(null),
+    /** The turn of its repeat that this stands for, wherever the student has since moved it. */
+    turn: object({
+      date: plainDate('Date of the turn').defined(),
+      time: wallTime('Time of the turn').nullable().defined(),
+    })
+      .label('Turn')
+      .noUnknown()
+      .nullable()
+      .default(null),
+    deleted: flag('Deleted').default(false),
+    /** Deleted by its repeat rather than by the student, so the repeat may bring it back. */
+    withdrawn: flag('Withdrawn').default(false),
   },
-  together: [['status', 'doneAt']],
+  together: [
+    ['status', 'doneAt'],
+    ['deleted', 'withdrawn'],
+  ],
   serverOnly: ['googleTaskId'],
 });
 
