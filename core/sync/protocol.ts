@@ -2,6 +2,9 @@ import type { EntityName, RecordOf } from '../records/entities';
 import type { Instant } from '../time/instant';
 
 export const MAX_CHANGES_PER_PUSH = 500;
+export const MAX_RECORDS_PER_PULL = 2500;
+/** Deleted records count. Four busy years come to about 20,000. */
+export const MAX_RECORDS_PER_ACCOUNT = 100_000;
 
 export type Operation = 'upsert' | 'delete';
 

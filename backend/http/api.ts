@@ -1,0 +1,55 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyRequest,
+  FastifyTypeProvider,
+} from 'fastify';
+import type { InferType, ISchema } from 'yup';
+import type { Context } from '../context';
+import type { Account } from '../db/queries/accounts';
+import { createAuthenticator } from '../services/accounts/sessions';
+import { compileValidator } from './validation';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** A route needs a bearer token unless it says this. */
+    public?: boolean;
+  }
+  interface FastifyRequest {
+    /** The caller's account. Public routes have none. */
+    account: Account;
+  }
+}
+
+interface YupTypes extends FastifyTypeProvider {
+  validator: this['schema'] extends ISchema<unknown> ? InferType<this['schema']> : unknown;
+}
+
+/** Fastify, with yup schemas that check, type and describe each route. */
+export type Api = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  YupTypes
+>;
+
+export function bearerTokenOf({ headers }: Pick<FastifyRequest, 'headers'>): string {
+  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+}
+
+export function asApi(scope: FastifyInstance, context: Context): Api {
+  const authenticate = createAuthenticator(context);
+
+  scope.setValidatorCompiler(compileValidator);
+  // A response's schema only describes it.
+  scope.setSerializerCompiler(() => (data) => JSON.stringify(data));
+  scope.decorateRequest('account');
+  scope.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (request.routeOptions.config.public) return;
+    request.account = await authenticate(bearerTokenOf(request));
+  });
+  return scope.withTypeProvider<YupTypes>();
+}
