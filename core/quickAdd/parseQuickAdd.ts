@@ -1,0 +1,103 @@
+import { MAX_TITLE_LENGTH, type Submission } from '../records/submission';
+import type { DueAt } from '../submissions/deadline';
+import { toInstant } from '../time/instant';
+import { addDays } from '../time/plainDate';
+import { timeOf, todayOf, wallTimeAt, type Clock } from '../time/zone';
+import type { Timetable } from '../timetable/calendar';
+import { nextLesson, type Lesson } from '../timetable/lessons';
+import { isBareWeekday } from './days';
+import { cover, fold, HIDDEN, without } from './line';
+import { findPhrases, NEXT_CLASS, type Phrases } from './phrases';
+import { chooseSubject, findMentions } from './subjects';
+import { findTitleWords } from './titleWords';
+
+const MAX_LINE_LENGTH = 300;
+
+/** What the line can give besides a title. Each shows as a chip. */
+export type Detail = 'subject' | 'dueAt' | 'estimateMinutes';
+
+export interface QuickAddContext {
+  clock: Clock;
+  subjects: readonly string[];
+  timetable: Timetable;
+  /** Whether the device writes 3 April as 3/4. */
+  isDayFirst: boolean;
+}
+
+export interface QuickAddReading {
+  fields: Pick<Submission, 'title' | Detail>;
+  /** Why this cannot be saved. */
+  problem?: string;
+  /** Why some words were left in the title. */
+  hint?: string;
+}
+
+function dueAtOf(
+  line: string,
+  { day, time }: Phrases,
+  clock: Clock,
+  lesson?: Lesson,
+): DueAt | null {
+  const today = todayOf(clock);
+  const on = (date: string): DueAt =>
+    time ? toInstant(timeOf(date, time.value, clock.zone)) : date;
+  const isLaterToday = time !== undefined && time.value > wallTimeAt(clock.now, clock.zone);
+
+  if (!day) return time ? on(addDays(today, isLaterToday ? 0 : 1)) : null;
+  if (day.value === NEXT_CLASS) {
+    if (!lesson) return null;
+    return time ? on(lesson.date) : toInstant(lesson.start);
+  }
+  // Work set on a Friday for "fri" has a week to run.
+  const isNextWeek =
+    day.value === today && !isLaterToday && isBareWeekday(line.slice(day.start, day.end));
+  return on(addDays(day.value, isNextWeek ? 7 : 0));
+}
+
+function titleProblem(title: string): string | undefined {
+  if (title === '') return 'Add a title, such as “worksheet”';
+  if (title.length <= MAX_TITLE_LENGTH) return undefined;
+  return `The title can have at most ${MAX_TITLE_LENGTH} characters`;
+}
+
+function nextClassHint(subject: string | null): string {
+  return subject === null
+    ? 'Name a subject to use its next class'
+    : `Your timetable has no ${subject} class coming up`;
+}
+
+/** Reads a line such as "maths worksheet fri 5pm 45m". A dismissed detail's words stay in the title. */
+export function parseQuickAdd(
+  typed: string,
+  { clock, subjects, timetable, isDayFirst }: QuickAddContext,
+  dismissed: readonly Detail[] = [],
+): QuickAddReading {
+  if (typed.length > MAX_LINE_LENGTH) {
+    return {
+      fields: { title: typed, subject: null, dueAt: null, estimateMinutes: null },
+      problem: `Quick add takes at most ${MAX_LINE_LENGTH} characters`,
+    };
+  }
+  const line = cover(fold(typed), findTitleWords(typed), HIDDEN);
+  const mentions = findMentions(line, subjects);
+  const phrases = findPhrases(cover(line, mentions, ' '), clock, isDayFirst);
+  const { day, time } = phrases;
+  const estimate = dismissed.includes('estimateMinutes') ? undefined : phrases.estimate;
+
+  const read = [day, time, phrases.estimate].filter((phrase) => phrase !== undefined);
+  const { subject = null, label } =
+    chooseSubject(cover(line, read, ' '), dismissed.includes('subject') ? [] : mentions) ?? {};
+
+  const wantsLesson = day?.value === NEXT_CLASS;
+  const lesson = wantsLesson && subject ? nextLesson(timetable, subject, clock) : undefined;
+  const dueAt = dismissed.includes('dueAt') ? null : dueAtOf(line, phrases, clock, lesson);
+
+  const used = [...(dueAt ? [day, time] : []), estimate].filter((phrase) => phrase !== undefined);
+  // In "maths fri" the subject is all the title there is.
+  const title = (label && without(typed, [...used, label])) || without(typed, used);
+  return {
+    fields: { title, subject, dueAt, estimateMinutes: estimate?.value ?? null },
+    problem: titleProblem(title),
+    hint: wantsLesson && !lesson ? nextClassHint(subject) : undefined,
+  };
+}
