@@ -1,6 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
-
-const MAX_SHARERS = 50;
+import DataLoader from 'dataloader';
 
 /**
  * Lets the requests that arrive in one turn of the event loop share one statement. A round trip
@@ -9,20 +7,10 @@ const MAX_SHARERS = 50;
 export function sharedStatement<Input, Output>(
   run: (inputs: readonly Input[]) => Promise<Output[]>,
 ): (input: Input) => Promise<Output> {
-  let open: { inputs: Input[]; outputs: Promise<Output[]> } | undefined;
-
-  async function runNextTurn(inputs: Input[]): Promise<Output[]> {
-    await setImmediate();
-    open = undefined;
-    return run(inputs);
-  }
-
-  return async (input) => {
-    if (!open || open.inputs.length === MAX_SHARERS) {
-      const inputs: Input[] = [];
-      open = { inputs, outputs: runNextTurn(inputs) };
-    }
-    const position = open.inputs.push(input) - 1;
-    return (await open.outputs)[position] as Output;
-  };
+  const loader = new DataLoader(run, {
+    cache: false,
+    maxBatchSize: 50,
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+  });
+  return (input) => loader.load(input);
 }

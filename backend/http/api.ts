@@ -39,9 +39,19 @@ export function bearerTokenOf({ headers }: Pick<FastifyRequest, 'headers'>): str
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
+/** HTTP clients give a request with no body all sorts of content types, so none is refused. */
+function readBodiesAsJson(scope: FastifyInstance): void {
+  const parseJson = scope.getDefaultJsonParser('error', 'error');
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : void parseJson(request, body, done),
+  );
+}
+
 export function asApi(scope: FastifyInstance, context: Context): Api {
   const authenticate = createAuthenticator(context);
 
+  readBodiesAsJson(scope);
   scope.setValidatorCompiler(compileValidator);
   // A response's schema only describes it.
   scope.setSerializerCompiler(() => (data) => JSON.stringify(data));

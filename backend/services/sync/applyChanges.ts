@@ -1,25 +1,29 @@
 import type { Context } from '../../context';
 import { inTransaction, type Queryable } from '../../db/database';
-import { lockAccount } from '../../db/queries/accounts';
+import { lockAccount, type Account } from '../../db/queries/accounts';
 import { readPriors, type Batch } from '../../db/queries/readRecords';
 import { writeRecords } from '../../db/queries/writeRecords';
 import { accountDeleted } from '../refusal';
 import { ruleOn, type Outcome } from './ruling';
 
+type Changes = Batch['changes'];
+
 /**
  * Merges changes into an account's records under its lock. A change without an id is skipped when
- * it alters no value. `alongside` commits or fails together with the changes.
+ * it alters no value. A `plan` that is a function runs under the lock, so what it reads stays true.
+ * `alongside` commits or fails together with the changes.
  */
 export function applyChanges(
   { db, now }: Context,
   userId: string,
-  changes: Batch['changes'],
+  plan: Changes | ((tx: Queryable, account: Account) => Promise<Changes>),
   alongside?: (tx: Queryable) => Promise<unknown>,
 ): Promise<Outcome[]> {
   return inTransaction(db, async (tx) => {
     const account = await lockAccount(tx, userId);
     if (!account) throw accountDeleted();
 
+    const changes = typeof plan === 'function' ? await plan(tx, account) : plan;
     const [priors] = await readPriors(tx, [{ userId, changes }]);
     const ruling = ruleOn(account, changes, priors!, now());
     if (ruling.records.length > 0) await writeRecords(tx, [ruling]);
