@@ -32,6 +32,7 @@ export const submissionEntity = defineEntity({
     googleTaskId: text('Google task', 200).nullable().default(null),
     estimateMinutes: wholeNumber('Estimate', 1, 6000).nullable().default(null),
     repeatId: uuid('Repeat').nullable().default(null),
+    courseId: uuid('Course').nullable().default(null),
     /** The turn of its repeat that this stands for, wherever the student has since moved it. */
     turn: object({
       date: plainDate('Date of the turn').defined(),
