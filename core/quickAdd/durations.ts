@@ -2,29 +2,31 @@ import { spanOf, type Phrase } from './line';
 
 const MINUTES = String.raw`\s?(?:m|mins?|minutes?)`;
 const HOURS = String.raw`\s?(?:h|hrs?|hours?)`;
-const DURATION = new RegExp(
-  String.raw`(?<![\w./-])(?:` +
-    [
-      String.raw`(\d{1,2}(?:[.,]\d\d?)?|an |one )${HOURS}(?:\s?(\d\d?)${MINUTES}|(\d\d))?`,
-      // "400m" is a race.
-      String.raw`(?!\d+00m\b)(\d{1,3})${MINUTES}`,
-      '(half) (?:an )?hour',
-    ].join('|') +
-    String.raw`)\b`,
-  'g',
-);
+// Of a range such as "10-15 mins", the longer time counts.
+const RANGE_START = String.raw`(?:\d\d?[-–])?`;
 
-function minutesOf([, hours = '0', extra, tightExtra, alone, half]: RegExpExecArray): number {
-  if (half) return 30;
-  const wholeHours = /\d/.test(hours) ? Number(hours.replace(',', '.')) : 1;
-  return Math.round(wholeHours * 60) + Number(extra ?? tightExtra ?? alone ?? 0);
+function form(source: string): RegExp {
+  return new RegExp(String.raw`(?<![\w./-])${source}\b`, 'g');
 }
+
+const FORMS: [RegExp, (first: number, second: number) => number][] = [
+  [form(String.raw`${RANGE_START}(\d\d?(?:[.,]\d\d?)?)${HOURS}`), (hours) => hours * 60],
+  [form(String.raw`(\d\d?)${HOURS}\s?(\d\d?)${MINUTES}`), (hours, extra) => hours * 60 + extra],
+  [form(String.raw`(\d)h([0-5]\d)`), (hours, extra) => hours * 60 + extra],
+  // "400m" is a race.
+  [form(String.raw`(?!\d00m\b)${RANGE_START}(\d{1,3})${MINUTES}`), (minutes) => minutes],
+  [form(`(?:half|1/2)(?: an)?${HOURS}`), () => 30],
+  [form('(?:an|one) hour'), () => 60],
+  [form('(?:an )?hour and a half'), () => 90],
+];
 
 /** Lengths of time, in minutes: "45m", "1h30", "1.5 hours", "half an hour". */
 export function findDurations(line: string): Phrase<number>[] {
-  return [...line.matchAll(DURATION)].map((match) => ({
-    ...spanOf(match),
-    value: minutesOf(match),
-    isAmbiguous: true,
-  }));
+  return FORMS.flatMap(([pattern, toMinutes]) =>
+    [...line.matchAll(pattern)].map((match) => {
+      const [, first = '', second] = match;
+      const value = Math.round(toMinutes(Number(first.replace(',', '.')), Number(second)));
+      return { ...spanOf(match), value, isAmbiguous: true };
+    }),
+  );
 }

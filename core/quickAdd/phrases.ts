@@ -28,11 +28,11 @@ const LEAD_INS: Record<Kind, RegExp> = {
   estimate: /(?:\b(?:takes|for|est) )?(?:\b(?:about|around|approx) |~ ?)?$/,
 };
 
-/** "The sun", "notes from Monday", "Friday's quiz". */
+/** "The sun", "notes from Monday", "Friday's quiz", "1/2 + 3/4". */
 function isTitleDay(line: string, { start, end }: Span): boolean {
   return (
     /\bthe s(?:un|at)$/.test(line.slice(0, end)) ||
-    /\b(?:from|of|about|since) $/.test(line.slice(0, start)) ||
+    /(?:\b(?:from|of|about|since|x) |[+=×÷*] ?)$/.test(line.slice(0, start)) ||
     /^['’-][a-z]/.test(line.slice(end))
   );
 }

@@ -27,7 +27,7 @@ function answersTo(subject: string, shortName: string): boolean {
     .split(/[^a-z]+/)
     .filter((word) => word !== '' && word !== 'and');
   if (shortName.length === 2) return words.map((word) => word[0]).join('') === shortName;
-  const stems = shortName.replace(/(math|stat)s/, '$1').split(' ');
+  const stems = shortName.replace(/\b(math|stat|psyc)\w+/, '$1').split(' ');
   return stems.every((stem) => words.some((word) => word.startsWith(stem)));
 }
 

@@ -36,9 +36,14 @@ const FORMS: TimeForm[] = [
     isAmbiguous: true,
     read: likeliestTime,
   },
+  { pattern: /\b([1-9]|1[0-2]) ?o['’]? ?clock\b/g, isAmbiguous: true, read: likeliestTime },
   { pattern: /\b(?:12 ?)?(?:noon|midday)\b/g, isAmbiguous: true, read: () => '12:00' },
   // "Friday midnight" is the end of Friday, where chrono would give its start.
-  { pattern: /\bmidnight\b/g, isAmbiguous: true, read: () => LAST_MINUTE },
+  {
+    pattern: /\b(?:midnight|eod|end of (?:the )?day)\b/g,
+    isAmbiguous: true,
+    read: () => LAST_MINUTE,
+  },
 ];
 
 export function findTimes(line: string): Phrase<WallTime>[] {
