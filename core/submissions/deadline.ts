@@ -1,6 +1,8 @@
 import { plural } from '../text/plural';
+import { toInstant } from '../time/instant';
 import { addDays, daysBetween, type PlainDate } from '../time/plainDate';
-import { dateAt, timeOf, todayOf, type Clock, type Zone } from '../time/zone';
+import type { WallTime } from '../time/wallTime';
+import { dateAt, timeOf, todayOf, wallTimeAt, type Clock, type Zone } from '../time/zone';
 
 /** An instant or, when no time was given, a date that stays the same in every zone. */
 export type DueAt = string;
@@ -34,4 +36,12 @@ export function dueBadge(dueAt: DueAt | null, clock: Clock): DueBadge {
   const label = days === 0 ? 'Today' : plural(days, 'day');
   if (days <= 1) return { label, urgency: 'urgent' };
   return { label, urgency: days <= 3 ? 'soon' : 'calm' };
+}
+
+export function dueTimeOf(dueAt: DueAt | null, zone: Zone): WallTime | null {
+  return dueAt !== null && hasDueTime(dueAt) ? wallTimeAt(Date.parse(dueAt), zone) : null;
+}
+
+export function dueAtOf(date: PlainDate, time: WallTime | null, zone: Zone): DueAt {
+  return time === null ? date : toInstant(timeOf(date, time, zone));
 }
