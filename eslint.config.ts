@@ -37,9 +37,20 @@ export default defineConfig(
         'error',
         { checksVoidReturn: { attributes: false } },
       ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       'no-nested-ternary': 'error',
     },
   },
+  // Playwright reads a fixture's dependencies from this pattern.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  { files: ['**/*.config.{js,cjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['{core,frontend,backend}/**'],
     rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },

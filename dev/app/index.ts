@@ -1,0 +1,13 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { startApp } from '@/app/startApp';
+import { deviceServices } from '@/services/deviceServices';
+
+/** A phone reaches the backend on the computer that serves it the app. */
+function backendUrl(): string {
+  if (Platform.OS === 'web') return location.origin;
+  const [host] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
+  return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`;
+}
+
+startApp(deviceServices(backendUrl()));

@@ -1,0 +1,1 @@
+module.exports = require('@foredue/frontend/config/metro').metroConfigFor(__dirname);

@@ -1,0 +1,15 @@
+import { useClockTicks } from '@/hooks/background/useClockTicks';
+import { useOpenedNotices } from '@/hooks/background/useOpenedNotices';
+import { useReminderUpkeep } from '@/hooks/background/useReminderUpkeep';
+import { useSyncLoop } from '@/hooks/background/useSyncLoop';
+import { useTimerUpkeep } from '@/hooks/background/useTimerUpkeep';
+
+/** What goes on behind every screen while someone's records are open. */
+export function BackgroundWork(): null {
+  useClockTicks();
+  useSyncLoop();
+  useTimerUpkeep();
+  useReminderUpkeep();
+  useOpenedNotices();
+  return null;
+}

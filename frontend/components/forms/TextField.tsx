@@ -1,0 +1,35 @@
+import type { ReactNode, Ref } from 'react';
+import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { RADIUS } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import { Field, type FieldProps } from './Field';
+
+export interface TextFieldProps
+  extends
+    FieldProps,
+    Omit<TextInputProps, 'selectionColor' | 'cursorColor' | 'style' | 'children'> {
+  ref?: Ref<NativeInput>;
+}
+
+export function TextField({ label, error, hideLabel, ...input }: TextFieldProps): ReactNode {
+  const { colors, mode } = useTheme();
+  return (
+    <Field label={label} error={error} hideLabel={hideLabel}>
+      <View className={input.readOnly ? 'opacity-70' : ''}>
+        <TextInput
+          {...input}
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          error={error !== undefined}
+          keyboardAppearance={mode}
+          placeholderTextColor={colors.quiet}
+          outlineStyle={{ borderRadius: RADIUS.field, backgroundColor: colors.card }}
+          style={input.multiline ? undefined : { height: 52 }}
+          contentStyle={input.multiline && { minHeight: 104, paddingTop: 14, paddingBottom: 14 }}
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,55 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObjectSchema } from 'yup';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface Options<Values> {
+  schema: AnyObjectSchema;
+  initial: Values;
+  /** Resolves to true once saved. Otherwise the form stays, with all that was typed. */
+  onSave: (values: Values) => Promise<boolean>;
+}
+
+export interface EditForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  submit: () => Promise<void>;
+  isSaving: boolean;
+  /** Goes back without asking about unsaved changes, as after a deletion. */
+  close: () => void;
+}
+
+/** A form that validates, saves and goes back, and that asks before its changes are lost. */
+export function useEditForm<Values extends FieldValues>({
+  schema,
+  initial,
+  onSave,
+}: Options<Values>): EditForm<Values> {
+  const navigation = useNavigation();
+  const [isClosing, setIsClosing] = useState(false);
+  const form = useForm<Values>({
+    resolver: yupResolver(schema) as Resolver<Values>,
+    defaultValues: initial as DefaultValues<Values>,
+  });
+  const { isDirty, isSubmitting } = form.formState;
+
+  useLeaveGuard(isDirty && !isClosing);
+  // An effect, so that the guard is down before the screen goes.
+  useEffect(() => {
+    if (isClosing) navigation.goBack();
+  }, [isClosing, navigation]);
+
+  return {
+    form,
+    submit: form.handleSubmit(async (values) => setIsClosing(await onSave(values))),
+    isSaving: isSubmitting || isClosing,
+    close: () => setIsClosing(true),
+  };
+}

@@ -1,0 +1,50 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { FONTS } from './tokens';
+import type { Theme } from './useTheme';
+
+// Poppins lacks most scripts. Phones fall back by themselves; a browser would pick a serif.
+const fontFamily = Platform.select({
+  web: `${FONTS.regular}, system-ui, sans-serif`,
+  default: FONTS.regular,
+});
+
+export function paperTheme({ mode, colors, reducesMotion }: Theme): MD3Theme {
+  const base = mode === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    animation: { scale: reducesMotion ? 0 : 1 },
+    fonts: configureFonts({ config: { fontFamily, fontWeight: '400', letterSpacing: 0 } }),
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      background: colors.page,
+      surface: colors.card,
+      surfaceVariant: colors.card,
+      onSurface: colors.ink,
+      onSurfaceVariant: colors.quiet,
+      outline: colors.line,
+      error: colors.danger,
+      backdrop: colors.scrim,
+      inverseSurface: colors['action-deep'],
+      inverseOnSurface: colors.white,
+      elevation: { ...base.colors.elevation, level3: colors.card },
+    },
+  };
+}
+
+export function navigationTheme({ mode, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: mode === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.page,
+      text: colors.ink,
+      border: colors.line,
+      notification: colors.red,
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+if (!executablePath)
+  throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+
+export const launchOptions = { executablePath };
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};
+export const LAPTOP = { ...PHONE, viewport: { width: 1280, height: 800 } };

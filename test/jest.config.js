@@ -1,0 +1,45 @@
+import { fileURLToPath } from 'node:url';
+
+const rootDir = fileURLToPath(new URL('..', import.meta.url));
+
+// Packages that ship JSX, Flow, TypeScript or ES modules.
+const NEED_TRANSFORMING = [
+  '.*react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'nativewind',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'react-error-boundary',
+  'uuid',
+];
+
+export default {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir,
+    roots: ['<rootDir>/test/phone'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/phone/stylesheet.ts',
+      '^@/(.*)$': '<rootDir>/frontend/$1',
+    },
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          configFile: `${rootDir}/frontend/babel.config.js`,
+          plugins: ['dynamic-import-node'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [`node_modules/(?!${NEED_TRANSFORMING.join('|')})`],
+  })),
+};
