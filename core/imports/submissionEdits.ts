@@ -65,7 +65,7 @@ export function addition(placed: PlacedWork, source: Reading['source'], now: num
 export function update(
   { id, work, course }: PlacedWork,
   current: Submission,
-  setByStudent: SetByStudent,
+  { via, setByStudent }: { via: Reading['via']; setByStudent: SetByStudent },
   { now, zone }: Clock,
 ): Edit[] {
   const title = titleOf(work);
@@ -74,7 +74,8 @@ export function update(
   const subject = course ? subjectOfCourse(course) : current.subject;
 
   const hasMoved =
-    dueAt !== current.dueAt && minuteOf(dueAt, zone) !== minuteOf(current.dueAt, zone);
+    dueAt !== current.dueAt &&
+    (via === 'token' || minuteOf(dueAt, zone) !== minuteOf(current.dueAt, zone));
   const hasProgressed = work.progress !== undefined && progress.status !== current.status;
   return editsOf(
     id,

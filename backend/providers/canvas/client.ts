@@ -5,7 +5,7 @@ import { utcDateOf } from '@foredue/core/time/plainDate';
 import { DAY } from '@foredue/core/time/units';
 import type { SchoolFetcher } from '../school/fetcher';
 import * as resources from './resources';
-import { CANVAS_LIMITS, openSession, Refused, type CanvasSession } from './session';
+import { CANVAS_LIMITS, openSession, Withheld, type CanvasSession } from './session';
 import { workOf, type CourseAssignment } from './work';
 
 const PLANNER_REACH = 366 * DAY;
@@ -15,8 +15,8 @@ export interface CanvasClient {
   read(credentials: CanvasCredentials, now: number): Promise<Reading>;
 }
 
-function nullIfRefused(error: unknown): null {
-  if (error instanceof Refused) return null;
+function nullIfWithheld(error: unknown): null {
+  if (error instanceof Withheld) return null;
   throw error;
 }
 
@@ -38,7 +38,7 @@ async function readPlanner(
     'context_codes[]': `course_${course.key}`,
   });
   const items = session.all(`planner/items?${query.toString()}`, resources.plannerItem);
-  return (await items.catch(nullIfRefused)) ?? [];
+  return (await items.catch(nullIfWithheld)) ?? [];
 }
 
 export function createCanvasClient(
@@ -60,7 +60,7 @@ export function createCanvasClient(
 
       for (const course of await readCourses(session)) {
         const path = `courses/${course.key}/assignments?include[]=submission&include[]=checkpoints`;
-        const assignments = await session.all(path, resources.assignment).catch(nullIfRefused);
+        const assignments = await session.all(path, resources.assignment).catch(nullIfWithheld);
         if (assignments === null) {
           unreadable += 1;
           continue;

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import LinkHeader from 'http-link-header';
-import { array } from 'yup';
+import type { ValidateOptions } from 'yup';
 import { TOKEN_INVALID, type CanvasCredentials } from '@foredue/core/api/school';
-import type { Field } from '@foredue/core/records/entity';
 import { SECOND } from '@foredue/core/time/units';
 import type { SchoolFetcher, SchoolResponse } from '../school/fetcher';
 import { SchoolError } from '../school/schoolError';
@@ -18,14 +17,18 @@ export const CANVAS_LIMITS = {
   throttleWaitsMs: [1, 2, 4, 8, 16].map((seconds) => seconds * SECOND),
 };
 
-export type CanvasLimits = typeof CANVAS_LIMITS;
+type CanvasLimits = typeof CANVAS_LIMITS;
 
 /** Canvas won't show this one resource. It only counts against the link if nothing catches it. */
-export class Refused extends SchoolError {}
+export class Withheld extends SchoolError {}
+
+interface Resource<Item> {
+  validateSync: (content: unknown, options: ValidateOptions) => Item;
+}
 
 export interface CanvasSession {
-  one<Item>(path: string, schema: Field<Item>): Promise<Item>;
-  all<Item>(path: string, schema: Field<Item>): Promise<Item[]>;
+  one<Item>(path: string, schema: Resource<Item>): Promise<Item>;
+  all<Item>(path: string, schema: Resource<Item>): Promise<Item[]>;
 }
 
 const NOT_CANVAS = 'That address doesn’t answer like Canvas. Check it against your browser’s.';
@@ -50,13 +53,13 @@ function contentOf({ status, headers, body }: SchoolResponse): unknown {
   if (status === 401 && headers['www-authenticate']) {
     throw new SchoolError('canvas_token_invalid', TOKEN_INVALID);
   }
-  if (status === 401) throw new Refused('canvas_token_invalid', TOKEN_INVALID);
-  if (status === 403) throw new Refused('not_canvas', 'That address refused to let Foredue in.');
-  if (status !== 200) throw new Refused('not_canvas', NOT_CANVAS);
+  if (status === 401) throw new Withheld('canvas_token_invalid', TOKEN_INVALID);
+  if (status === 403) throw new Withheld('not_canvas', 'That address refused to let Foredue in.');
+  if (status !== 200) throw new Withheld('not_canvas', NOT_CANVAS);
   return understood<unknown>(() => JSON.parse(body));
 }
 
-function checked<Value>(content: unknown, schema: Field<Value>): Value {
+function checked<Value>(content: unknown, schema: Resource<Value>): Value {
   return understood(() => schema.validateSync(content, { stripUnknown: true }));
 }
 
@@ -103,15 +106,19 @@ export function openSession(
       return checked(contentOf(await get(`${baseUrl}/api/v1/${path}`)), schema);
     },
 
-    async all<Item>(path: string, schema: Field<Item>) {
+    async all<Item>(path: string, schema: Resource<Item>) {
       const pages = new Map<string, Item[]>();
       let url: string | undefined = `${baseUrl}/api/v1/${path}&per_page=100`;
       while (url !== undefined && !pages.has(url)) {
         const response = await get(url);
         const page = contentOf(response);
-        if (Array.isArray(page)) used.items += page.length;
+        if (!Array.isArray(page)) throw new SchoolError('not_canvas', NOT_CANVAS);
+        used.items += page.length;
         if (used.items > limits.items) throw tooMuch();
-        pages.set(url, checked(page, array(schema).required()));
+        pages.set(
+          url,
+          page.map((item) => checked(item, schema)),
+        );
         url = nextPageOf(response, baseUrl);
       }
       return [...pages.values()].flat();

@@ -7,7 +7,7 @@ import { SchoolError } from './schoolError';
 
 const MAX_REDIRECTS = 5;
 
-export interface SchoolRequest {
+interface SchoolRequest {
   accept: string;
   /** Sent only to the origin that was asked for. A redirect to another is an error. */
   token?: string;
@@ -20,12 +20,6 @@ export interface SchoolResponse {
 }
 
 export type SchoolFetcher = (address: string, request: SchoolRequest) => Promise<SchoolResponse>;
-
-export interface FetcherSettings {
-  /** `host:port` of the school servers that may have a private address. */
-  trustedHosts: readonly string[];
-  timeoutMs?: number;
-}
 
 function notAllowed(): SchoolError {
   return new SchoolError('address_not_allowed', 'Only public https:// addresses can be read.');
@@ -51,10 +45,10 @@ function explain(error: unknown, { host }: URL): unknown {
 }
 
 /** Fetches addresses that students type, which must never reach into the server's own network. */
-export function createSchoolFetcher({
-  trustedHosts,
+export function createSchoolFetcher(
+  trustedHosts: readonly string[],
   timeoutMs = 20 * SECOND,
-}: FetcherSettings): SchoolFetcher {
+): SchoolFetcher {
   async function get(
     url: URL,
     { accept, token }: SchoolRequest,
