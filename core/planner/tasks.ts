@@ -1,0 +1,67 @@
+import { deadlineOf, type DueAt } from '../submissions/deadline';
+import { addDays } from '../time/plainDate';
+import { MINUTE } from '../time/units';
+import { todayOf, type Clock } from '../time/zone';
+import type { Booking } from './bookings';
+import { effortGauge } from './effort';
+import { groupBy } from './groupBy';
+import { memoize } from './memoize';
+import type { Workload } from './workload';
+
+/** An open submission, as so many minutes to find before a deadline. */
+export interface Task {
+  submissionId: string;
+  minutes: number;
+  /** Infinity for work without a deadline. */
+  deadline: number;
+  estimateMinutes: number;
+  isGuess: boolean;
+}
+
+/** Thirteen weeks hold the largest estimate twice over, at the usual daily maximum. */
+export const HORIZON_DAYS = 91;
+
+/** Of work due together the shorter goes first, so that an overload leaves less of it unfinished. */
+export function byUrgency(a: Task, b: Task): number {
+  if (a.deadline !== b.deadline) return a.deadline < b.deadline ? -1 : 1;
+  return a.estimateMinutes - b.estimateMinutes || (a.submissionId < b.submissionId ? -1 : 1);
+}
+
+/** The work left on each open submission that is not due beyond the horizon, most urgent first. */
+export function tasksOf(workload: Workload, clock: Clock): Task[] {
+  const horizon = addDays(todayOf(clock), HORIZON_DAYS);
+  const effortOf = effortGauge(workload, clock.now);
+  const deadlineFor = memoize((dueAt: DueAt) => deadlineOf(dueAt, clock.zone));
+  return [...workload.submissions.values()]
+    .filter(({ status, dueAt }) => status === 'open' && (dueAt === null || dueAt < horizon))
+    .map((submission) => {
+      const { estimateMinutes, basis, minutesLeft } = effortOf(submission);
+      return {
+        submissionId: submission.id,
+        minutes: minutesLeft,
+        deadline: submission.dueAt === null ? Infinity : deadlineFor(submission.dueAt),
+        estimateMinutes,
+        isGuess: basis !== 'student',
+      };
+    })
+    .sort(byUrgency);
+}
+
+/** The minutes that a task's bookings will have worked by its deadline. */
+export function minutesCovered({ deadline }: Task, own: readonly Booking[]): number {
+  return own.reduce((total, { start, minutesAhead }) => {
+    const untilDeadline = Math.max(0, Math.floor((deadline - start) / MINUTE));
+    return total + Math.min(minutesAhead, untilDeadline);
+  }, 0);
+}
+
+/** The part of each task that no booking covers yet. */
+export function unbooked(tasks: readonly Task[], bookings: readonly Booking[]): Task[] {
+  const bySubmission = groupBy(bookings, ({ submissionId }) => submissionId);
+  return tasks
+    .map((task) => {
+      const own = bySubmission.get(task.submissionId);
+      return own ? { ...task, minutes: task.minutes - minutesCovered(task, own) } : task;
+    })
+    .filter(({ minutes }) => minutes > 0);
+}
