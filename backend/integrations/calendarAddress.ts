@@ -1,4 +1,7 @@
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { calendarAddressRoutes } from '../routes/calendarAddress';
 
-export const calendarAddress: (context: Context) => Feature = () => ({});
+export function calendarAddress(context: Context): Feature {
+  return { routes: (api) => calendarAddressRoutes(api, context) };
+}

@@ -7,7 +7,6 @@ export const BACKUP_APP = 'Foredue';
 export const BACKUP_FORMAT = 1;
 
 export const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_RECORDS = 100_000;
 
 export interface Backup {
   savedAt: Instant;

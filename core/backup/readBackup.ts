@@ -1,6 +1,8 @@
+import { isDeeperThan, isObject } from '../json/shape';
 import { missingFields, withDefaults } from '../records/defaults';
 import { isEntityName, type EntityName, type RecordOf } from '../records/entities';
 import { uuid } from '../records/fields';
+import { MAX_RECORDS_PER_ACCOUNT } from '../sync/protocol';
 import { InvalidField, readPayload } from '../sync/readChange';
 import { isInstant } from '../time/instant';
 import {
@@ -8,7 +10,6 @@ import {
   BACKUP_APP,
   BACKUP_FORMAT,
   MAX_BACKUP_MEGABYTES,
-  MAX_BACKUP_RECORDS,
   ownFields,
   type Backup,
 } from './format';
@@ -19,24 +20,15 @@ export class UnreadableBackup extends Error {}
 
 const NOT_A_BACKUP = 'This file isn’t a Foredue backup.';
 const TOO_NEW = 'This backup was made by a newer version of Foredue. Update the app to restore it.';
-const TOO_MUCH = `This backup is too large. It can hold at most ${MAX_BACKUP_RECORDS.toLocaleString('en-GB')} items.`;
+const TOO_MUCH = `This backup is too large. It can hold at most ${MAX_RECORDS_PER_ACCOUNT.toLocaleString('en-GB')} items.`;
 
-const MAX_BRACKETS = 10 * MAX_BACKUP_RECORDS;
+const MAX_BRACKETS = 10 * MAX_RECORDS_PER_ACCOUNT;
 const MAX_RECORD_DEPTH = 8;
 
 const recordId = uuid('Id').required().strict();
 
 function damaged(reason: string): UnreadableBackup {
   return new UnreadableBackup(`This backup is damaged: ${reason}.`);
-}
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-function isDeeperThan(depth: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return depth === 0 || Object.values(value).some((part) => isDeeperThan(depth - 1, part));
 }
 
 /** Call it before reading the file, so that a video picked by mistake is never loaded. */
@@ -95,7 +87,7 @@ function readLists(records: Record<string, unknown>): Backup['records'] {
     if (!Array.isArray(list)) throw damaged(`its ${nounFor(entity)} list can’t be read`);
     return [entity, list];
   });
-  if (lists.reduce((count, [, list]) => count + list.length, 0) > MAX_BACKUP_RECORDS) {
+  if (lists.reduce((count, [, list]) => count + list.length, 0) > MAX_RECORDS_PER_ACCOUNT) {
     throw new UnreadableBackup(TOO_MUCH);
   }
   return Object.fromEntries(lists.map(([entity, list]) => [entity, readRecords(entity, list)]));

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { stopTimer } from '../focus/timer';
-import { missingFields, withDefaults } from '../records/defaults';
+import { withDefaults } from '../records/defaults';
 import type { EntityName, RecordOf } from '../records/entities';
 import type { SyncedRecord } from '../records/entity';
 import type { Edit } from '../sync/edit';
@@ -59,8 +59,7 @@ function restoreRecord(
   const savedStamp = Math.max(0, Math.min(Date.parse(saved.updatedAt), now));
   if (!held) {
     const fields = pick(saved, [...ownFields(entity), 'createdAt', 'deleted']);
-    const isServersToMake = missingFields(entity, fields).length > 0;
-    return isServersToMake ? null : ['added', { fields, stamp: toInstant(savedStamp) }];
+    return ['added', { fields, stamp: toInstant(savedStamp) }];
   }
   if (saved.deleted) return null;
 

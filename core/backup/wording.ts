@@ -11,6 +11,7 @@ const NOUNS: Partial<Record<EntityName, Noun>> = {
   focusSession: ['session'],
   classSlot: ['class', 'classes'],
   holiday: ['holiday'],
+  course: ['course'],
 };
 
 export function nounFor(entity: EntityName): string {

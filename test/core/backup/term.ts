@@ -40,6 +40,7 @@ export const term = {
       periods: [{ index: 1, start: '09:00', end: '10:15' }],
     }),
   ],
+  course: [aRecord('course', { ...made, name: 'Biology 101', subject: 'Biology' })],
   holiday: [
     aRecord('holiday', {
       ...made,
