@@ -1,8 +1,8 @@
 import { MAX_TITLE_LENGTH, type Submission } from '../records/submission';
-import type { DueAt } from '../submissions/deadline';
+import { dueAtOf, type DueAt } from '../submissions/deadline';
 import { toInstant } from '../time/instant';
-import { addDays } from '../time/plainDate';
-import { timeOf, todayOf, wallTimeAt, type Clock } from '../time/zone';
+import { addDays, type PlainDate } from '../time/plainDate';
+import { todayOf, wallTimeAt, type Clock } from '../time/zone';
 import type { Timetable } from '../timetable/calendar';
 import { nextLesson, type Lesson } from '../timetable/lessons';
 import { isBareWeekday } from './days';
@@ -32,15 +32,14 @@ export interface QuickAddReading {
   hint?: string;
 }
 
-function dueAtOf(
+function deadlineFrom(
   line: string,
   { day, time }: Phrases,
   clock: Clock,
   lesson?: Lesson,
 ): DueAt | null {
   const today = todayOf(clock);
-  const on = (date: string): DueAt =>
-    time ? toInstant(timeOf(date, time.value, clock.zone)) : date;
+  const on = (date: PlainDate): DueAt => dueAtOf(date, time?.value ?? null, clock.zone);
   const isLaterToday = time !== undefined && time.value > wallTimeAt(clock.now, clock.zone);
 
   if (!day) return time ? on(addDays(today, isLaterToday ? 0 : 1)) : null;
@@ -90,7 +89,7 @@ export function parseQuickAdd(
 
   const wantsLesson = day?.value === NEXT_CLASS;
   const lesson = wantsLesson && subject ? nextLesson(timetable, subject, clock) : undefined;
-  const dueAt = dismissed.includes('dueAt') ? null : dueAtOf(line, phrases, clock, lesson);
+  const dueAt = dismissed.includes('dueAt') ? null : deadlineFrom(line, phrases, clock, lesson);
 
   const used = [...(dueAt ? [day, time] : []), estimate].filter((phrase) => phrase !== undefined);
   // In "maths fri" the subject is all the title there is.

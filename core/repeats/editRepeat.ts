@@ -1,9 +1,9 @@
 import { derivedId } from '../records/ids';
 import type { Repeat } from '../records/repeat';
 import type { Submission } from '../records/submission';
-import { dueDateOf, hasDueTime, type DueAt } from '../submissions/deadline';
+import { dueDateOf, dueTimeOf, type DueAt } from '../submissions/deadline';
 import { deletion, type Edit } from '../sync/edit';
-import { wallTimeAt, type Zone } from '../time/zone';
+import type { Zone } from '../time/zone';
 import type { Turn } from './turns';
 
 export type RepeatRule = Pick<Repeat, 'frequency' | 'endsOn'>;
@@ -14,8 +14,7 @@ const COPIED_FIELDS = ['title', 'subject', 'notes', 'estimateMinutes'] as const;
 type Saved = Pick<Submission, 'id' | 'dueAt' | (typeof COPIED_FIELDS)[number]>;
 
 function turnAt(dueAt: DueAt, zone: Zone): Turn {
-  const time = hasDueTime(dueAt) ? wallTimeAt(Date.parse(dueAt), zone) : null;
-  return { date: dueDateOf(dueAt, zone), time };
+  return { date: dueDateOf(dueAt, zone), time: dueTimeOf(dueAt, zone) };
 }
 
 /** Makes a submission the first of a repeat. Write these after the submission's own edit. */

@@ -4,10 +4,11 @@ import { derivedId } from '../records/ids';
 import type { Repeat } from '../records/repeat';
 import type { Step } from '../records/step';
 import type { Submission } from '../records/submission';
+import { dueAtOf } from '../submissions/deadline';
 import type { Edit } from '../sync/edit';
-import { TIME_ZERO, toInstant } from '../time/instant';
+import { TIME_ZERO } from '../time/instant';
 import { addDays, type PlainDate } from '../time/plainDate';
-import { timeOf, todayOf, type Clock, type Zone } from '../time/zone';
+import { todayOf, type Clock, type Zone } from '../time/zone';
 import type { Timetable } from '../timetable/calendar';
 import { turnsBetween, type Turn } from './turns';
 
@@ -40,8 +41,7 @@ function contentOf({ title, subject, notes, estimateMinutes }: Repeat): Patch<'s
 }
 
 function timingOf(turn: Turn, zone: Zone): Patch<'submission'> {
-  const { date, time } = turn;
-  return { turn, dueAt: time === null ? date : toInstant(timeOf(date, time, zone)) };
+  return { turn, dueAt: dueAtOf(turn.date, turn.time, zone) };
 }
 
 function appliesOn({ appliesAfter }: Repeat, date: PlainDate): boolean {
