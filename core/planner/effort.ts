@@ -37,8 +37,8 @@ export function effortGauge(
   const keyOf = memoize(subjectKey);
   const finished: { key: string; minutes: number }[] = [];
   focused.forEach((minutes, id) => {
-    const { status, subject } = submissions.get(id) ?? {};
-    if (status === 'done' && subject) finished.push({ key: keyOf(subject), minutes });
+    const { status, subject, deleted } = submissions.get(id) ?? {};
+    if (status === 'done' && subject && !deleted) finished.push({ key: keyOf(subject), minutes });
   });
   const bySubject = groupBy(finished, ({ key }) => key);
   const usualFor = memoize((subject: string) => {

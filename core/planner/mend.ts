@@ -1,8 +1,9 @@
 import { startOf } from '../focus/timer';
 import type { Clock } from '../time/zone';
 import { agendaOf, recentSessions } from './agenda';
-import { planWeek, type PlanChanges } from './planWeek';
-import type { Workload } from './workload';
+import type { PlanChanges } from './planChanges';
+import { planWeek } from './planWeek';
+import { openSubmissions, type Workload } from './workload';
 
 export interface Mend extends PlanChanges {
   cause: 'missedSession' | 'stoppedEarly' | 'changedWork' | 'staleSession';
@@ -24,9 +25,9 @@ function upsetsOf(workload: Workload, clock: Clock): Upset[] {
 
   const plannedAt = Math.max(...planned.map(({ createdAt }) => Date.parse(createdAt)));
   const stopped = recent.filter((one) => one.state === 'abandoned' && startOf(one) > plannedAt);
-  const changed = [...workload.submissions.values()].filter(
-    ({ status, createdAt, updatedAt }) =>
-      status === 'open' && Math.max(Date.parse(createdAt), Date.parse(updatedAt)) > plannedAt,
+  const changed = openSubmissions(workload).filter(
+    ({ createdAt, updatedAt }) =>
+      Math.max(Date.parse(createdAt), Date.parse(updatedAt)) > plannedAt,
   );
   return [
     missedSessions,

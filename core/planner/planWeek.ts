@@ -1,28 +1,19 @@
-import type { FocusSession } from '../records/focusSession';
-import { deletion, type Edit } from '../sync/edit';
 import { toInstant } from '../time/instant';
 import type { Clock } from '../time/zone';
 import { sessionsInTheWay } from './makeRoom';
+import type { PlanChanges } from './planChanges';
 import { proposeSessions } from './proposeSessions';
 import { shortfallsIn, type Shortfall } from './shortfalls';
 import { situationOf, withBookings, withoutBookings, type Situation } from './situation';
 import { staleSessions } from './staleSessions';
+import { withoutSessions } from './tasks';
 import type { Workload } from './workload';
-
-export type ProposedSession = Pick<
-  FocusSession,
-  'submissionId' | 'startAt' | 'plannedMinutes' | 'place' | 'placedBy'
->;
-
-export interface PlanChanges {
-  added: ProposedSession[];
-  /** Sessions of an earlier plan that give way. A moved session is one removed and one added. */
-  removed: FocusSession[];
-}
 
 export interface WeekPlan extends PlanChanges {
   /** The work that will not fit even so. */
   shortfalls: Shortfall[];
+  /** The work that is left to the student, since no session could end by its deadline. */
+  overdueIds: string[];
 }
 
 /** Work that gives way may push later work in its turn. The bound keeps the worst case quick. */
@@ -50,16 +41,6 @@ export function planWeek(workload: Workload, clock: Clock): WeekPlan {
     })),
     removed: withoutBookings(before, after.bookings).bookings.map(({ session }) => session),
     shortfalls: shortfallsIn(after),
+    overdueIds: withoutSessions(after.overdue, after.bookings).map((task) => task.submissionId),
   };
-}
-
-export function planEdits({ added, removed }: PlanChanges, newId: () => string): Edit[] {
-  return [
-    ...removed.map(({ id }) => deletion('focusSession', id)),
-    ...added.map((session): Edit => ({
-      entity: 'focusSession',
-      id: newId(),
-      fields: { ...session, state: 'planned' },
-    })),
-  ];
 }

@@ -3,11 +3,11 @@ import type { Booking } from './bookings';
 import { freeTimeIn } from './freeTime';
 import { packEarly } from './packEarly';
 import { packLate } from './packLate';
-import { evenLength, sessionLength } from './sessionLength';
+import { firstSessionLength } from './sessionLength';
 import { withBookings, withDailyMax, type Situation } from './situation';
 import { spread } from './spread';
 import { WEEK_DAYS } from './studyDays';
-import { unbooked, type Task } from './tasks';
+import { unbooked, withoutSessions, type Task } from './tasks';
 import { tightestOrder } from './tightestOrder';
 
 /** Days filled only halfway, which leaves room for the work that has not been set yet. */
@@ -45,15 +45,10 @@ function arrange(tasks: readonly Task[], week: Situation, tightCount = 0): Booki
 /** Work without a deadline gets one session at a time, and only on a light day. */
 function fillLightDays(week: Situation): Booking[] {
   const free = freeTimeIn(atEasyPace(week));
-  const upcoming = week.bookings.filter(({ minutesAhead }) => minutesAhead > 0);
-  const hasSession = new Set(upcoming.map(({ submissionId }) => submissionId));
-  return week.undated
-    .filter(({ submissionId, minutes }) => minutes > 0 && !hasSession.has(submissionId))
-    .flatMap((task) => {
-      const wanted = evenLength(task.minutes, week.preferences.sessionMinutes);
-      const minutes = sessionLength(task.minutes, wanted, Infinity);
-      return spread({ ...task, minutes }, free, week.clock.zone).sessions;
-    });
+  return withoutSessions(week.undated, week.bookings).flatMap((task) => {
+    const minutes = firstSessionLength(task.minutes, week.preferences.sessionMinutes);
+    return spread({ ...task, minutes }, free, week.clock.zone).sessions;
+  });
 }
 
 /** New sessions for the next seven days, around those that are booked. */

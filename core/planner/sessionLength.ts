@@ -17,3 +17,7 @@ export function evenLength(left: number, longest: number): number {
   const share = left / Math.ceil(left / longest);
   return Math.min(longest, Math.max(SHORTEST_SESSION, Math.ceil(share / 5) * 5));
 }
+
+export function firstSessionLength(left: number, longest: number): number {
+  return sessionLength(left, evenLength(left, longest), Infinity);
+}

@@ -1,15 +1,15 @@
-import type { FocusSession } from '../records/focusSession';
 import { deadlineOf } from '../submissions/deadline';
 import { MINUTE } from '../time/units';
 import { dateAt, type Clock } from '../time/zone';
 import { lessonsBetween } from '../timetable/lessons';
 import { bookingsOf } from './bookings';
+import type { ProposedSession } from './planChanges';
 import { overlaps } from './span';
 import type { Workload } from './workload';
 
 /** Why a session that the student is placing may be a mistake. None of this prevents saving it. */
 export function sessionWarnings(
-  session: Pick<FocusSession, 'id' | 'submissionId' | 'startAt' | 'plannedMinutes'>,
+  session: ProposedSession,
   workload: Workload,
   clock: Clock,
 ): string[] {
@@ -29,8 +29,7 @@ export function sessionWarnings(
   }
 
   for (const other of bookingsOf(workload, clock)) {
-    if (other.session.id === session.id || other.minutesAhead === 0) continue;
-    if (!overlaps(other, span)) continue;
+    if (other.minutesAhead === 0 || !overlaps(other, span)) continue;
     const title = other.submissionId && workload.submissions.get(other.submissionId)?.title;
     warnings.add(`This overlaps another session${title ? `, for “${title}”` : ''}`);
   }

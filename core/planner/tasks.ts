@@ -6,7 +6,7 @@ import type { Booking } from './bookings';
 import { effortGauge } from './effort';
 import { groupBy } from './groupBy';
 import { memoize } from './memoize';
-import type { Workload } from './workload';
+import { openSubmissions, type Workload } from './workload';
 
 /** An open submission, as so many minutes to find before a deadline. */
 export interface Task {
@@ -32,8 +32,8 @@ export function tasksOf(workload: Workload, clock: Clock): Task[] {
   const horizon = addDays(todayOf(clock), HORIZON_DAYS);
   const effortOf = effortGauge(workload, clock.now);
   const deadlineFor = memoize((dueAt: DueAt) => deadlineOf(dueAt, clock.zone));
-  return [...workload.submissions.values()]
-    .filter(({ status, dueAt }) => status === 'open' && (dueAt === null || dueAt < horizon))
+  return openSubmissions(workload)
+    .filter(({ dueAt }) => dueAt === null || dueAt < horizon)
     .map((submission) => {
       const { estimateMinutes, basis, minutesLeft } = effortOf(submission);
       return {
@@ -64,4 +64,11 @@ export function unbooked(tasks: readonly Task[], bookings: readonly Booking[]): 
       return own ? { ...task, minutes: task.minutes - minutesCovered(task, own) } : task;
     })
     .filter(({ minutes }) => minutes > 0);
+}
+
+/** The tasks that have work left and no session ahead. */
+export function withoutSessions(tasks: readonly Task[], bookings: readonly Booking[]): Task[] {
+  const ahead = bookings.filter(({ minutesAhead }) => minutesAhead > 0);
+  const hasSession = new Set(ahead.map(({ submissionId }) => submissionId));
+  return tasks.filter(({ submissionId, minutes }) => minutes > 0 && !hasSession.has(submissionId));
 }

@@ -8,7 +8,7 @@ import { groupBy } from './groupBy';
 import { packEarly } from './packEarly';
 import { studyDays, WEEK_DAYS } from './studyDays';
 import type { Task } from './tasks';
-import type { Workload } from './workload';
+import { openSubmissions, type Workload } from './workload';
 
 export interface DayLoad {
   date: PlainDate;
@@ -30,7 +30,7 @@ const ENDLESS_WORK: Task = {
 
 /** Each of the next seven days, beginning with today. */
 export function weekLoad(workload: Workload, clock: Clock): DayLoad[] {
-  const { preferences, submissions } = workload;
+  const { preferences } = workload;
   const days = studyDays(workload, WEEK_DAYS, clock);
   const bookings = bookingsOf(workload, clock);
   const free = freeTimeIn({ days, bookings, preferences, clock });
@@ -39,8 +39,8 @@ export function weekLoad(workload: Workload, clock: Clock): DayLoad[] {
   // Comparing text spares parsing every deadline. Two days cover any zone's offset.
   const from = addDays(todayOf(clock), -2);
   const until = addDays(todayOf(clock), WEEK_DAYS + 2);
-  const dueSoon = [...submissions.values()].filter(
-    ({ status, dueAt }) => status === 'open' && dueAt !== null && from <= dueAt && dueAt < until,
+  const dueSoon = openSubmissions(workload).filter(
+    ({ dueAt }) => dueAt !== null && from <= dueAt && dueAt < until,
   );
   const dueOn = groupBy(dueSoon, ({ dueAt }) => dueAt && dueDateOf(dueAt, clock.zone));
 

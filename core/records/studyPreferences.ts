@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { array, object, type NumberSchema } from 'yup';
 import type { WallTime } from '../time/wallTime';
 import { defineEntity, type RecordFrom } from './entity';
 import { wallTime, wholeNumber } from './fields';
@@ -12,15 +12,27 @@ export const MIDNIGHT: WallTime = '00:00';
 
 const dayHours = object({
   weekday: wholeNumber('Weekday', 1, 7).defined(),
-  start: wallTime('Start').defined(),
-  end: wallTime('End').defined(),
-})
-  .noUnknown()
-  .test(
-    'order',
-    'The end must be after the start',
-    ({ start, end }) => end === MIDNIGHT || start < end,
-  );
+  start: wallTime('Start').required('Pick a start time'),
+  end: wallTime('End')
+    .required('Pick an end time')
+    .test('order', 'The end must be after the start', (end, context) => {
+      const { start } = context.parent as { start: WallTime | null };
+      return !start || !end || end === MIDNIGHT || start < end;
+    }),
+}).noUnknown();
+
+/** In minutes. */
+export const PACE_SETTINGS = {
+  dailyMaxMinutes: { label: 'Daily maximum', min: 15, max: 960, step: 15 },
+  sessionMinutes: { label: 'Session length', min: 15, max: MAX_SESSION_MINUTES, step: 5 },
+  breakMinutes: { label: 'Break', min: 0, max: 60, step: 5 },
+  weeklyGoalMinutes: { label: 'Weekly goal', min: 30, max: 6000, step: 30 },
+};
+
+function pace(name: keyof typeof PACE_SETTINGS): NumberSchema {
+  const { label, min, max } = PACE_SETTINGS[name];
+  return wholeNumber(label, min, max);
+}
 
 export const USUAL_STUDY_HOURS = [
   ...[1, 2, 3, 4, 5].map((weekday) => ({ weekday, start: '16:00', end: '21:00' })),
@@ -31,11 +43,11 @@ export const studyPreferencesEntity = defineEntity({
   fields: {
     /** A weekday that is left out is a day off. */
     studyHours: array(dayHours.defined()).label('Study hours').max(7).default(USUAL_STUDY_HOURS),
-    dailyMaxMinutes: wholeNumber('Daily maximum', 15, 960).default(180),
-    sessionMinutes: wholeNumber('Session length', 15, MAX_SESSION_MINUTES).default(60),
-    breakMinutes: wholeNumber('Break', 0, 60).default(10),
+    dailyMaxMinutes: pace('dailyMaxMinutes').default(180),
+    sessionMinutes: pace('sessionMinutes').default(60),
+    breakMinutes: pace('breakMinutes').default(10),
     place: focusSessionEntity.fields.place,
-    weeklyGoalMinutes: wholeNumber('Weekly goal', 30, 6000).default(300),
+    weeklyGoalMinutes: pace('weeklyGoalMinutes').default(300),
   },
   onlyId: STUDY_PREFERENCES_ID,
 });

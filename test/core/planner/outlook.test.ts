@@ -74,10 +74,20 @@ describe('the day to start by', () => {
     expect(withSessionOn(15)).toEqual(startBy(14));
   });
 
-  test('is not given for work that is done, overdue, undated or years away', () => {
+  test('is not given for work that is done, deleted, overdue, undated or years away', () => {
     const done = work('Done', 14, 30, { status: 'done' });
     const thesis = work('Thesis', null, 6000, { dueAt: '9999-12-31' });
-    expect(outlookOf(having(done, work('Late', 10), work('Novel', null), thesis))).toEqual({});
+    expect(
+      outlookOf(
+        having(
+          done,
+          work('Deleted', 14, 30, { deleted: true }),
+          work('Late', 10),
+          work('Novel', null),
+          thesis,
+        ),
+      ),
+    ).toEqual({});
   });
 });
 

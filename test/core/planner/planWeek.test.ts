@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { planEdits, planWeek } from '@foredue/core/planner/planWeek';
+import { planEdits } from '@foredue/core/planner/planChanges';
+import { planWeek } from '@foredue/core/planner/planWeek';
 import { clockAt } from '../../fixtures/clock';
 import { diary, MONDAY_NOON, work } from '../../fixtures/planner/diary';
 import { minutesIn } from '../../fixtures/planner/rules';
