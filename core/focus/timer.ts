@@ -5,6 +5,12 @@ import { MINUTE } from '../time/units';
 
 type SessionEdit = Edit<'focusSession'>;
 
+/** A rest after a session. It stays on the device, and counts for nothing. */
+export interface StudyBreak {
+  afterSessionId: string;
+  endsAt: number;
+}
+
 export function isUnderway({ state }: FocusSession): boolean {
   return state === 'running' || state === 'paused';
 }

@@ -1,5 +1,5 @@
 import { isOnPlan } from '../focus/sessionStatus';
-import { currentSession, endOfRun } from '../focus/timer';
+import { currentSession, endOfRun, type StudyBreak } from '../focus/timer';
 import type { FocusSession } from '../records/focusSession';
 import { derivedId } from '../records/ids';
 import type { Submission } from '../records/submission';
@@ -20,6 +20,7 @@ export interface ReminderSources {
   submissionsById: ReadonlyMap<string, Submission>;
   sessions: readonly FocusSession[];
   settings: ReminderSettings;
+  studyBreak: StudyBreak | null;
   deviceId: string;
 }
 
@@ -76,10 +77,17 @@ function sessionReminders(sources: ReminderSources): Draft[] {
     }));
 }
 
+function breakNotice({ studyBreak }: ReminderSources): Draft[] {
+  if (!studyBreak) return [];
+  const target = { kind: 'timer', id: studyBreak.afterSessionId } as const;
+  return [{ at: studyBreak.endsAt, title: 'Break’s over', body: 'Ready for another round?', target }];
+}
+
 function timerNotice(sources: ReminderSources): Draft[] {
+  if (!sources.settings.timerEnd) return [];
   const session = currentSession(sources.sessions);
   const isRunningHere = session?.state === 'running' && session.runDeviceId === sources.deviceId;
-  if (!isRunningHere || !sources.settings.timerEnd) return [];
+  if (!isRunningHere) return breakNotice(sources);
   const body = joinFacts(
     `${formatMinutes(session.plannedMinutes)} focused`,
     titleOf(session, sources),

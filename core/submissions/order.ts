@@ -1,31 +1,23 @@
+import { perRecord } from '../records/perRecord';
 import type { Submission } from '../records/submission';
 import type { Zone } from '../time/zone';
 import { deadlineOf } from './deadline';
 
-function sortedBy(
-  submissions: readonly Submission[],
-  rankOf: (submission: Submission) => number,
-): Submission[] {
-  return submissions
-    .map((submission) => ({
-      submission,
-      rank: rankOf(submission),
-      created: Date.parse(submission.createdAt),
-    }))
-    .sort(
-      (a, b) =>
-        a.rank - b.rank || a.created - b.created || (a.submission.id < b.submission.id ? -1 : 1),
-    )
-    .map(({ submission }) => submission);
+type Order = (submissions: readonly Submission[]) => Submission[];
+
+/** Remembers each submission's rank, so that sorting again after one edit parses one date. */
+function orderBy(rankOf: (submission: Submission) => number): Order {
+  const ranked = perRecord((submission: Submission) => ({ submission, rank: rankOf(submission), created: Date.parse(submission.createdAt) }));
+  return (submissions) =>
+    submissions
+      .map(ranked)
+      .sort((a, b) => a.rank - b.rank || a.created - b.created || (a.submission.id < b.submission.id ? -1 : 1))
+      .map(({ submission }) => submission);
 }
 
 /** Earliest deadline first, then those without one in order of creation. */
-export function inDeadlineOrder(submissions: readonly Submission[], zone: Zone): Submission[] {
-  return sortedBy(submissions, ({ dueAt }) =>
-    dueAt === null ? Number.MAX_VALUE : deadlineOf(dueAt, zone),
-  );
+export function deadlineOrder(zone: Zone): Order {
+  return orderBy(({ dueAt }) => (dueAt === null ? Number.MAX_VALUE : deadlineOf(dueAt, zone)));
 }
 
-export function lastDoneFirst(submissions: readonly Submission[]): Submission[] {
-  return sortedBy(submissions, ({ doneAt, updatedAt }) => -Date.parse(doneAt ?? updatedAt));
-}
+export const lastDoneFirst = orderBy(({ doneAt, updatedAt }) => -Date.parse(doneAt ?? updatedAt));

@@ -5,3 +5,8 @@ export function formatMinutes(total: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** "04:59", or "1:30:00" from an hour up. */
+export function formatCountdown(seconds: number): string {
+  return new Date(seconds * 1000).toISOString().slice(seconds >= 3600 ? 12 : 14, 19);
+}

@@ -1,10 +1,12 @@
 import type { ClassSlot } from '../records/classSlot';
 import type { TimetableConfig } from '../records/timetableConfig';
-import { minutesIntoDay, wallTimeOf, type WallTime } from '../time/wallTime';
+import { isWallTime, minutesIntoDay, wallTimeOf, type WallTime } from '../time/wallTime';
 
 export type Period = TimetableConfig['periods'][number];
 
-export interface TimeSpan {
+type SchoolDay = Pick<TimetableConfig, 'periods' | 'periodsPerDay'>;
+
+interface TimeSpan {
   start: WallTime;
   end: WallTime;
 }
@@ -27,7 +29,7 @@ export function periodAt(periods: readonly Period[], index: number): Period {
   };
 }
 
-export function periodsShown(config: Pick<TimetableConfig, 'periods' | 'periodsPerDay'>): Period[] {
+export function periodsShown(config: SchoolDay): Period[] {
   return Array.from({ length: config.periodsPerDay }, (_, at) => periodAt(config.periods, at + 1));
 }
 
@@ -37,9 +39,19 @@ export function timesOf(config: TimetableConfig, slot: ClassSlot): TimeSpan {
   return { start: slot.startTime ?? start, end: slot.endTime ?? end };
 }
 
-/** What is wrong with a span of time that should follow another, if anything. */
-export function spanProblem(span: TimeSpan, before?: TimeSpan): string | undefined {
-  if (span.end <= span.start) return 'The end must be after the start';
-  if (before && span.start < before.end) return 'This starts before the period above ends';
-  return undefined;
+/** What is wrong with the times of the periods shown, by period. */
+export function periodProblems(day: SchoolDay): Map<number, string> {
+  const problems = new Map<number, string>();
+  periodsShown(day).forEach(({ index, start, end }, at, periods) => {
+    if (!isWallTime(start) || !isWallTime(end)) problems.set(index, 'Give both a start and an end');
+    else if (end <= start) problems.set(index, 'The end must be after the start');
+    else if (start < (periods[at - 1]?.end ?? '')) problems.set(index, `This starts before period ${index - 1} ends`);
+  });
+  return problems;
+}
+
+/** Sets one period's times. Hidden periods keep theirs, for when the day is made longer again. */
+export function withPeriod(day: SchoolDay, changed: Period): Period[] {
+  const hidden = day.periods.filter(({ index }) => index > day.periodsPerDay);
+  return [...periodsShown(day), ...hidden].map((period) => (period.index === changed.index ? changed : period));
 }

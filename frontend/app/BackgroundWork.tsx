@@ -1,6 +1,7 @@
 import { useClockTicks } from '@/hooks/background/useClockTicks';
 import { useOpenedNotices } from '@/hooks/background/useOpenedNotices';
 import { useReminderUpkeep } from '@/hooks/background/useReminderUpkeep';
+import { useRepeatUpkeep } from '@/hooks/background/useRepeatUpkeep';
 import { useSyncLoop } from '@/hooks/background/useSyncLoop';
 import { useTimerUpkeep } from '@/hooks/background/useTimerUpkeep';
 
@@ -9,6 +10,7 @@ export function BackgroundWork(): null {
   useClockTicks();
   useSyncLoop();
   useTimerUpkeep();
+  useRepeatUpkeep();
   useReminderUpkeep();
   useOpenedNotices();
   return null;

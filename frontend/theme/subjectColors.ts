@@ -34,3 +34,8 @@ const EQUAL_CONTRAST = 0.2;
 export function inkOn(color: string): string {
   return luminance(color) > EQUAL_CONTRAST ? PALETTES.dark.navy : PALETTES.dark.white;
 }
+
+/** The colour as a see-through tint. */
+export function translucent(color: string, opacity: number): string {
+  return color + Math.round(opacity * 255).toString(16).padStart(2, '0');
+}

@@ -19,6 +19,7 @@ import IntegrationsScreen from '../screens/settings/IntegrationsScreen';
 import NotificationSettingsScreen from '../screens/settings/NotificationSettingsScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import EditSubmissionScreen from '../screens/submissions/EditSubmissionScreen';
+import MoveOverdueScreen from '../screens/submissions/MoveOverdueScreen';
 import NewSubmissionScreen from '../screens/submissions/NewSubmissionScreen';
 import SubmissionScreen from '../screens/submissions/SubmissionScreen';
 import FreeSessionScreen from '../screens/timer/FreeSessionScreen';
@@ -54,6 +55,7 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="NewSubmission" component={NewSubmissionScreen} />
             <Stack.Screen name="Submission" component={SubmissionScreen} />
             <Stack.Screen name="EditSubmission" component={EditSubmissionScreen} />
+<Stack.Screen name="MoveOverdue" component={MoveOverdueScreen} />
             <Stack.Screen name="PlanSession" component={PlanSessionScreen} />
             <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
             <Stack.Screen name="StudyPreferences" component={StudyPreferencesScreen} />

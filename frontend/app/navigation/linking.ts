@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { CONSENT_RETURN } from '@foredue/core/api/auth';
 import type { Routes } from './routes';
@@ -7,11 +7,14 @@ export const linking: LinkingOptions<Routes> = {
   prefixes: [createURL('')],
   // The consent request is waiting for this one.
   filter: (url) => !url.startsWith(CONSENT_RETURN.app),
+  // A sign-in link's token is in the fragment, which its screen reads for itself.
+  getStateFromPath: (path, config) => getStateFromPath(path.replace(/#.*/, ''), config),
   config: {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Home: '', Plan: 'plan', Timetable: 'timetable', Settings: 'settings' } },
       NewSubmission: 'submissions/new',
+      MoveOverdue: 'submissions/overdue',
       Submission: 'submissions/:id',
       EditSubmission: 'submissions/:id/edit',
       PlanSession: 'plan/session',

@@ -9,6 +9,7 @@ export type Routes = {
   NewSubmission: { classId?: string } | undefined;
   Submission: { id: string };
   EditSubmission: { id: string };
+  MoveOverdue: undefined;
   PlanSession: { submissionId?: string; sessionId?: string } | undefined;
   PlanPreview: undefined;
   StudyPreferences: undefined;

@@ -25,7 +25,7 @@ export function Chip({ label, onPress, selected, color, trailingIcon, name }: Pr
       {...{ [CHOSEN_STATE]: selected }}
       aria-label={name}
       onPress={onPress}
-      className={`min-h-11 max-w-full flex-row items-center gap-2 rounded-full border px-4 py-2 ${selected ? 'border-action bg-action' : 'border-line bg-card'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4 py-2 ${selected ? 'border-action bg-action' : 'border-line bg-card'}`}
     >
       {color !== undefined && <Dot color={color} />}
       <Text variant="label" tone={tone} className="shrink">

@@ -4,9 +4,7 @@ import { useAppDispatch, useAppSelector, useServices } from '@/store/hooks';
 import { allowExactAlarms, askForNotifications, refreshReminders } from '@/store/reminders/thunks';
 import { changeSettings } from '@/store/settings/thunks';
 import { useConfirm } from '../feedback/useAsk';
-
-// Long enough for the change that caused it to be painted first.
-const SETTLE_MS = 150;
+import { afterPaint } from './afterPaint';
 
 /** Keeps the system's reminders true to the records, and asks for permission when first needed. */
 export function useReminderUpkeep(): void {
@@ -18,10 +16,7 @@ export function useReminderUpkeep(): void {
   const clock = useAppSelector(selectClock);
   const { permission, areWanted } = useAppSelector((state) => state.reminders);
 
-  useEffect(() => {
-    const timer = setTimeout(() => void dispatch(refreshReminders()), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [dispatch, records, settings.reminders, clock]);
+  useEffect(() => afterPaint(() => dispatch(refreshReminders())), [dispatch, records, settings.reminders, clock]);
 
   const needsPermission =
     areWanted && permission === 'undetermined' && !settings.hasAskedForNotifications;

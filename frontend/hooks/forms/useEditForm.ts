@@ -5,7 +5,7 @@ import {
   useForm,
   type DefaultValues,
   type FieldValues,
-  type Resolver,
+  type Path, type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
@@ -14,12 +14,16 @@ import { useLeaveGuard } from './useLeaveGuard';
 interface Options<Values> {
   schema: AnyObjectSchema;
   initial: Values;
+  /** Fields that the student has not touched follow later changes of `initial`. */
+  followsInitial?: boolean;
   /** Resolves to true once saved. Otherwise the form stays, with all that was typed. */
   onSave: (values: Values) => Promise<boolean>;
 }
 
 export interface EditForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
+  /** Sets fields from a control that is not bound to one, such as a chip. */
+  change: (values: Partial<Values>) => void;
   submit: () => Promise<void>;
   isSaving: boolean;
   /** Goes back without asking about unsaved changes, as after a deletion. */
@@ -30,6 +34,7 @@ export interface EditForm<Values extends FieldValues> {
 export function useEditForm<Values extends FieldValues>({
   schema,
   initial,
+  followsInitial,
   onSave,
 }: Options<Values>): EditForm<Values> {
   const navigation = useNavigation();
@@ -37,8 +42,9 @@ export function useEditForm<Values extends FieldValues>({
   const form = useForm<Values>({
     resolver: yupResolver(schema) as Resolver<Values>,
     defaultValues: initial as DefaultValues<Values>,
+    ...(followsInitial && { values: initial, resetOptions: { keepDirtyValues: true } }),
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitted, isSubmitting } = form.formState;
 
   useLeaveGuard(isDirty && !isClosing);
   // An effect, so that the guard is down before the screen goes.
@@ -48,6 +54,12 @@ export function useEditForm<Values extends FieldValues>({
 
   return {
     form,
+    change(values) {
+      for (const [name, value] of Object.entries(values)) {
+        form.setValue(name as Path<Values>, value as never, { shouldDirty: true });
+      }
+      if (isSubmitted) void form.trigger();
+    },
     submit: form.handleSubmit(async (values) => setIsClosing(await onSave(values))),
     isSaving: isSubmitting || isClosing,
     close: () => setIsClosing(true),

@@ -4,7 +4,7 @@ import type { EntityName, RecordOf } from '@foredue/core/records/entities';
 import { STUDY_PREFERENCES_ID } from '@foredue/core/records/studyPreferences';
 import { TIMETABLE_CONFIG_ID } from '@foredue/core/records/timetableConfig';
 import { subjectColors, subjectNames } from '@foredue/core/subjects/subjects';
-import { inDeadlineOrder, lastDoneFirst } from '@foredue/core/submissions/order';
+import { deadlineOrder, lastDoneFirst } from '@foredue/core/submissions/order';
 import type { Timetable } from '@foredue/core/timetable/calendar';
 import { SUBJECT_COLORS } from '@/theme/subjectColors';
 import { selectDayClock } from '../clock/slice';
@@ -45,13 +45,10 @@ export const selectTimetable = createSelector(
   (config, classes, holidays): Timetable => ({ config, classes, holidays }),
 );
 
-export const selectOpenSubmissions = createSelector(
-  [selectSubmissions, selectDayClock],
-  (submissions, { zone }) =>
-    inDeadlineOrder(
-      submissions.filter(({ status }) => status === 'open'),
-      zone,
-    ),
+const selectDeadlineOrder = createSelector([selectDayClock], ({ zone }) => deadlineOrder(zone));
+
+export const selectOpenSubmissions = createSelector([selectSubmissions, selectDeadlineOrder], (submissions, inOrder) =>
+  inOrder(submissions.filter(({ status }) => status === 'open')),
 );
 
 export const selectDoneSubmissions = createSelector([selectSubmissions], (submissions) =>
@@ -64,3 +61,5 @@ export const selectSubjects = createSelector([selectClasses, selectOpenSubmissio
 export const selectSubjectColors = createSelector([selectClasses], (classes) =>
   subjectColors(classes, SUBJECT_COLORS),
 );
+
+export const selectEverySubject = createSelector([selectClasses, selectSubmissions], subjectNames);

@@ -24,6 +24,7 @@ export function refreshReminders(): AppThunk {
             submissionsById: state.records.submission,
             sessions: selectSessions(state),
             settings: state.settings.reminders,
+            studyBreak: state.settings.studyBreak,
             deviceId: state.settings.deviceId,
           },
           clock,

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
+import type { StudyBreak } from '@foredue/core/focus/timer';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '@foredue/core/reminders/reminder';
 
 /** Settings of this device. They are not synced. */
@@ -7,6 +8,7 @@ export interface DeviceSettings {
   deviceId: string;
   appearance: 'dark' | 'light' | 'system';
   reminders: ReminderSettings;
+  studyBreak: StudyBreak | null;
   hasAskedForNotifications: boolean;
   hasAskedForExactAlarms: boolean;
   hasDismissedRemindersOff: boolean;
@@ -18,6 +20,7 @@ export const settingsSlice = createSlice({
     deviceId: randomUUID(),
     appearance: 'dark',
     reminders: DEFAULT_REMINDER_SETTINGS,
+    studyBreak: null,
     hasAskedForNotifications: false,
     hasAskedForExactAlarms: false,
     hasDismissedRemindersOff: false,

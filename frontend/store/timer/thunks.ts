@@ -6,6 +6,7 @@ import type { Edit } from '@foredue/core/sync/edit';
 import { toInstant } from '@foredue/core/time/instant';
 import { selectSessions } from '../records/selectors';
 import { save } from '../records/thunks';
+import { changeSettings } from '../settings/thunks';
 import type { AppThunk } from '../state';
 
 export type FreeSession = Pick<FocusSession, 'submissionId' | 'plannedMinutes' | 'place'>;
@@ -13,6 +14,7 @@ export type FreeSession = Pick<FocusSession, 'submissionId' | 'plannedMinutes' |
 export function runSession(session: FocusSession, first: Edit[] = []): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
     const state = getState();
+    if (state.settings.studyBreak) void dispatch(changeSettings({ studyBreak: null }));
     return dispatch(
       save([
         ...first,

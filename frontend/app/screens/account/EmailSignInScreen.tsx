@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { useState, type ReactNode } from 'react';
+import { AddressStep } from '@/components/account/AddressStep';
+import { InboxStep } from '@/components/account/InboxStep';
 
 export default function EmailSignInScreen(): ReactNode {
-  return <Screen title="EmailSignIn">{null}</Screen>;
+  const [sentTo, setSentTo] = useState<string>();
+  return sentTo ? <InboxStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} /> : <AddressStep onSent={setSentTo} />;
 }

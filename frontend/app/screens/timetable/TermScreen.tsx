@@ -1,6 +1,17 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { HolidayList } from '@/components/timetable/HolidayList';
+import { TermFields } from '@/components/timetable/TermFields';
+import { Button } from '@/components/ui/Button';
+import { useTermForm } from '@/hooks/timetable/useTermForm';
 
 export default function TermScreen(): ReactNode {
-  return <Screen title="Term">{null}</Screen>;
+  const { newTerm, ...editor } = useTermForm();
+  return (
+    <FormScreen title="Term and holidays" editor={editor}>
+      <TermFields {...editor} />
+      <HolidayList />
+      <Button kind="danger" label="Start a new term" onPress={newTerm} />
+    </FormScreen>
+  );
 }

@@ -1,6 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { TabScreen } from '@/components/navigation/TabScreen';
+import { WeekGrid } from '@/components/timetable/WeekGrid';
+import { spanOf, WeekNotes } from '@/components/timetable/WeekNotes';
+import { IconButton } from '@/components/ui/IconButton';
+import { useTimetableWeek } from '@/hooks/timetable/useTimetableWeek';
 
 export default function TimetableScreen(): ReactNode {
-  return <Screen title="Timetable">{null}</Screen>;
+  const navigation = useNavigation();
+  const shown = useTimetableWeek();
+  return (
+    <TabScreen
+      fullWidth
+      scrolls={false}
+      title="Timetable"
+      subtitle={spanOf(shown.days)}
+      actions={<IconButton icon="options-outline" name="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />}
+    >
+      <WeekNotes {...shown} />
+      <WeekGrid days={shown.days} week={shown.week} />
+    </TabScreen>
+  );
 }

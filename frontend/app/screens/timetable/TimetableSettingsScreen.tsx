@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { SchoolWeekFields } from '@/components/timetable/SchoolWeekFields';
+import { useSchoolWeekForm } from '@/hooks/timetable/useSchoolWeekForm';
 
 export default function TimetableSettingsScreen(): ReactNode {
-  return <Screen title="TimetableSettings">{null}</Screen>;
+  const editor = useSchoolWeekForm();
+  return (
+    <FormScreen title="Timetable settings" editor={editor}>
+      <SchoolWeekFields {...editor} />
+    </FormScreen>
+  );
 }
