@@ -80,7 +80,9 @@ function sessionReminders(sources: ReminderSources): Draft[] {
 function breakNotice({ studyBreak }: ReminderSources): Draft[] {
   if (!studyBreak) return [];
   const target = { kind: 'timer', id: studyBreak.afterSessionId } as const;
-  return [{ at: studyBreak.endsAt, title: 'Break’s over', body: 'Ready for another round?', target }];
+  return [
+    { at: studyBreak.endsAt, title: 'Break’s over', body: 'Ready for another round?', target },
+  ];
 }
 
 function timerNotice(sources: ReminderSources): Draft[] {

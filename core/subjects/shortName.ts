@@ -7,6 +7,10 @@ export function shortName(subject: string, lettersPerLine: number): string {
   const length = Math.max(2, Math.min(ABBREVIATION_LENGTH, lettersPerLine));
   return subject
     .split(/\s+/)
-    .map((word) => ([...word].length <= lettersPerLine || WRAPS_ANYWHERE.test(word) ? word : [...word].slice(0, length).join('')))
+    .map((word) =>
+      [...word].length <= lettersPerLine || WRAPS_ANYWHERE.test(word)
+        ? word
+        : [...word].slice(0, length).join(''),
+    )
     .join(' ');
 }

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
-import { formRule } from '../records/formRule';
 import { object } from 'yup';
 import { changedFields } from '../records/changedFields';
 import { plainDate } from '../records/fields';
+import { formRule } from '../records/formRule';
 import { repeatEntity, type Repeat } from '../records/repeat';
 import { submissionEntity, type Submission } from '../records/submission';
 import { changeFromHere, startRepeat, stopAfter } from '../repeats/editRepeat';
@@ -40,23 +40,45 @@ const rule = formRule<SubmissionDraft>;
 
 export const draftSchema = object({
   title: title.trim(),
-  subject: subject.trim().test(
-    rule('Pick a subject to repeat this every class', (draft) => draft.frequency !== 'everyClass' || !!draft.subject),
-  ),
+  subject: subject
+    .trim()
+    .test(
+      rule(
+        'Pick a subject to repeat this every class',
+        (draft) => draft.frequency !== 'everyClass' || !!draft.subject,
+      ),
+    ),
   notes,
   estimateMinutes,
   dueDate: plainDate('Due date')
     .nullable()
-    .test(rule('Pick a date to go with the time', (draft) => draft.dueDate !== null || draft.dueTime === null))
-    .test(rule('Pick the first due date of this repeat', (draft) => draft.dueDate !== null || draft.frequency === null)),
+    .test(
+      rule(
+        'Pick a date to go with the time',
+        (draft) => draft.dueDate !== null || draft.dueTime === null,
+      ),
+    )
+    .test(
+      rule(
+        'Pick the first due date of this repeat',
+        (draft) => draft.dueDate !== null || draft.frequency === null,
+      ),
+    ),
   dueTime,
   frequency: frequency.nullable(),
   endsOn: endsOn.test(
-    rule('The last date is before the due date', (draft) => !draft.frequency || !draft.endsOn || draft.endsOn >= (draft.dueDate ?? '')),
+    rule(
+      'The last date is before the due date',
+      (draft) => !draft.frequency || !draft.endsOn || draft.endsOn >= (draft.dueDate ?? ''),
+    ),
   ),
 });
 
-export function draftOf(submission: Submission, repeat: Repeat | undefined, zone: Zone): SubmissionDraft {
+export function draftOf(
+  submission: Submission,
+  repeat: Repeat | undefined,
+  zone: Zone,
+): SubmissionDraft {
   const { dueAt, turn } = submission;
   const goesOn = repeat && turn && (repeat.endsOn === null || repeat.endsOn > turn.date);
   return {
@@ -81,17 +103,32 @@ function fieldsOf(draft: SubmissionDraft, zone: Zone): Typed & Pick<Submission, 
   };
 }
 
-export function isInThePast(date: string | null, time: string | null, { now, zone }: Clock): boolean {
-  return date !== null && isPlainDate(date) && deadlineOf(dueAtOf(date, time || null, zone), zone) < now;
+export function isInThePast(
+  date: string | null,
+  time: string | null,
+  { now, zone }: Clock,
+): boolean {
+  return (
+    date !== null && isPlainDate(date) && deadlineOf(dueAtOf(date, time || null, zone), zone) < now
+  );
 }
 
 function repeatStart(id: string, draft: SubmissionDraft, zone: Zone): Edit[] {
   const { dueAt, ...typed } = fieldsOf(draft, zone);
   if (draft.frequency === null || dueAt === null) return [];
-  return startRepeat({ id, dueAt, ...typed }, { frequency: draft.frequency, endsOn: draft.endsOn }, zone);
+  return startRepeat(
+    { id, dueAt, ...typed },
+    { frequency: draft.frequency, endsOn: draft.endsOn },
+    zone,
+  );
 }
 
-export function createSubmission(id: string, draft: SubmissionDraft, source: Submission['source'], zone: Zone): Edit[] {
+export function createSubmission(
+  id: string,
+  draft: SubmissionDraft,
+  source: Submission['source'],
+  zone: Zone,
+): Edit[] {
   return [
     { entity: 'submission', id, fields: { ...fieldsOf(draft, zone), status: 'open', source } },
     ...repeatStart(id, draft, zone),

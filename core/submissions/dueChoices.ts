@@ -13,7 +13,11 @@ export function usualDueDates(today: PlainDate): { label: string; dueDate: Plain
 }
 
 /** Work for the next class is due as that lesson starts. */
-export function dueNextClass(timetable: Timetable, subject: string | null, clock: Clock): { dueDate: PlainDate; dueTime: WallTime } | undefined {
+export function dueNextClass(
+  timetable: Timetable,
+  subject: string | null,
+  clock: Clock,
+): { dueDate: PlainDate; dueTime: WallTime } | undefined {
   const lesson = subject ? nextLesson(timetable, subject, clock) : undefined;
   return lesson && { dueDate: lesson.date, dueTime: wallTimeAt(lesson.start, clock.zone) };
 }

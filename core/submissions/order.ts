@@ -7,11 +7,18 @@ type Order = (submissions: readonly Submission[]) => Submission[];
 
 /** Remembers each submission's rank, so that sorting again after one edit parses one date. */
 function orderBy(rankOf: (submission: Submission) => number): Order {
-  const ranked = perRecord((submission: Submission) => ({ submission, rank: rankOf(submission), created: Date.parse(submission.createdAt) }));
+  const ranked = perRecord((submission: Submission) => ({
+    submission,
+    rank: rankOf(submission),
+    created: Date.parse(submission.createdAt),
+  }));
   return (submissions) =>
     submissions
       .map(ranked)
-      .sort((a, b) => a.rank - b.rank || a.created - b.created || (a.submission.id < b.submission.id ? -1 : 1))
+      .sort(
+        (a, b) =>
+          a.rank - b.rank || a.created - b.created || (a.submission.id < b.submission.id ? -1 : 1),
+      )
       .map(({ submission }) => submission);
 }
 

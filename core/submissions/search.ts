@@ -8,7 +8,17 @@ export interface Search {
 }
 
 // Letters that Unicode does not split into a base and an accent.
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 const KATAKANA_TO_HIRAGANA = -0x60;
 
@@ -29,11 +39,17 @@ const searchable = perRecord(({ title, subject, notes }: Submission) => ({
 }));
 
 /** The submissions in the subject that hold every word of the query, in their given order. */
-export function searchSubmissions(submissions: readonly Submission[], { query, subject }: Search): Submission[] {
+export function searchSubmissions(
+  submissions: readonly Submission[],
+  { query, subject }: Search,
+): Submission[] {
   const words = fold(query).split(/\s+/);
   const wantedSubject = subject === null ? null : subjectKey(subject);
   return submissions.filter((submission) => {
     const found = searchable(submission);
-    return (wantedSubject ?? found.subject) === found.subject && words.every((word) => found.text.includes(word));
+    return (
+      (wantedSubject ?? found.subject) === found.subject &&
+      words.every((word) => found.text.includes(word))
+    );
   });
 }

@@ -6,8 +6,9 @@ export type PlainDate = string;
 /** Monday is 1 and Sunday is 7. */
 export type Weekday = number;
 
+/** Years run from 1900 to 2999. Any other is a slip of the finger, such as "0027" for 2027. */
 export function isPlainDate(text: string): boolean {
-  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
+  if (!/^(19|2\d)\d\d-\d\d-\d\d$/.test(text)) return false;
   // Date rolls 30 February over into March instead of refusing it.
   return new Date(text).getUTCDate() === Number(text.slice(8));
 }

@@ -1,13 +1,13 @@
 import { object } from 'yup';
 import { changedFields } from '../records/changedFields';
 import { classSlotEntity, type ClassSlot } from '../records/classSlot';
+import { withDefaults } from '../records/defaults';
 import type { FieldsOf } from '../records/entity';
 import { formRule } from '../records/formRule';
 import { isSameSubject } from '../subjects/subjectKey';
 import { deletion, type Edit } from '../sync/edit';
 import { nullIfBlank } from '../text/blank';
 import type { Timetable } from './calendar';
-import { withDefaults } from '../records/defaults';
 import { occupantOf, twinsOf } from './grid';
 
 /** A class as its form holds it. */
@@ -21,12 +21,27 @@ export const classSchema = object({
   subject: fields.subject.trim(),
   endTime: fields.endTime
     .test(rule('Give both a start and an end', ({ startTime, endTime }) => !startTime === !endTime))
-    .test(rule('The end must be after the start', ({ startTime, endTime }) => !startTime || !endTime || endTime > startTime)),
+    .test(
+      rule(
+        'The end must be after the start',
+        ({ startTime, endTime }) => !startTime || !endTime || endTime > startTime,
+      ),
+    ),
 }).omit(['archived']);
 
 export function classDraftOf(slot: ClassDraft): ClassDraft {
   const { subject, room, teacherLabel, color, weekday, period, week, startTime, endTime } = slot;
-  return { subject, room: nullIfBlank(room), teacherLabel: nullIfBlank(teacherLabel), color, weekday, period, week, startTime, endTime };
+  return {
+    subject,
+    room: nullIfBlank(room),
+    teacherLabel: nullIfBlank(teacherLabel),
+    color,
+    weekday,
+    period,
+    week,
+    startTime,
+    endTime,
+  };
 }
 
 /** A class for an empty cell. It meets every week unless the other week has the cell taken. */
@@ -47,9 +62,16 @@ function deleteTwins(timetable: Timetable, id: string): Edit[] {
 }
 
 /** A subject has one colour, so its other classes take this one's. */
-export function saveClass(timetable: Timetable, id: string, opened: ClassDraft | undefined, saved: ClassDraft): Edit[] {
+export function saveClass(
+  timetable: Timetable,
+  id: string,
+  opened: ClassDraft | undefined,
+  saved: ClassDraft,
+): Edit[] {
   const recoloured = timetable.classes
-    .filter((slot) => slot.id !== id && !slot.archived && isSameSubject(slot.subject, saved.subject))
+    .filter(
+      (slot) => slot.id !== id && !slot.archived && isSameSubject(slot.subject, saved.subject),
+    )
     .map((slot): Edit => ({ entity: 'classSlot', id: slot.id, fields: { color: saved.color } }));
   return [
     ...recoloured,

@@ -45,7 +45,8 @@ export function periodProblems(day: SchoolDay): Map<number, string> {
   periodsShown(day).forEach(({ index, start, end }, at, periods) => {
     if (!isWallTime(start) || !isWallTime(end)) problems.set(index, 'Give both a start and an end');
     else if (end <= start) problems.set(index, 'The end must be after the start');
-    else if (start < (periods[at - 1]?.end ?? '')) problems.set(index, `This starts before period ${index - 1} ends`);
+    else if (start < (periods[at - 1]?.end ?? ''))
+      problems.set(index, `This starts before period ${index - 1} ends`);
   });
   return problems;
 }
@@ -53,5 +54,7 @@ export function periodProblems(day: SchoolDay): Map<number, string> {
 /** Sets one period's times. Hidden periods keep theirs, for when the day is made longer again. */
 export function withPeriod(day: SchoolDay, changed: Period): Period[] {
   const hidden = day.periods.filter(({ index }) => index > day.periodsPerDay);
-  return [...periodsShown(day), ...hidden].map((period) => (period.index === changed.index ? changed : period));
+  return [...periodsShown(day), ...hidden].map((period) =>
+    period.index === changed.index ? changed : period,
+  );
 }

@@ -43,15 +43,25 @@ function areJoined(a: ClassSlot | undefined, b: ClassSlot | undefined): boolean 
   return a !== undefined && b !== undefined && isSameSubject(a.subject, b.subject);
 }
 
-export function weekView(timetable: Timetable, monday: PlainDate, open: readonly Submission[], zone: Zone): GridDay[] {
+export function weekView(
+  timetable: Timetable,
+  monday: PlainDate,
+  open: readonly Submission[],
+  zone: Zone,
+): GridDay[] {
   const classes = classesIn(timetable, weekOn(timetable, monday));
   const midweek = Date.parse(monday) + 3 * DAY;
-  const nearby = open.filter(({ dueAt }) => dueAt !== null && Math.abs(Date.parse(dueAt) - midweek) < 5 * DAY);
+  const nearby = open.filter(
+    ({ dueAt }) => dueAt !== null && Math.abs(Date.parse(dueAt) - midweek) < 5 * DAY,
+  );
 
   return weekdaysShown(timetable.config).map((weekday) => {
     const date = addDays(monday, weekday - 1);
-    const dueThatDay = nearby.filter(({ dueAt }) => dueAt !== null && dueDateOf(dueAt, zone) === date);
-    const slotAt = (period: number): ClassSlot | undefined => classes.find((slot) => slot.weekday === weekday && slot.period === period);
+    const dueThatDay = nearby.filter(
+      ({ dueAt }) => dueAt !== null && dueDateOf(dueAt, zone) === date,
+    );
+    const slotAt = (period: number): ClassSlot | undefined =>
+      classes.find((slot) => slot.weekday === weekday && slot.period === period);
 
     const cells = periodsShown(timetable.config).map(({ index: period }): GridCell => {
       const slot = slotAt(period);
@@ -61,10 +71,14 @@ export function weekView(timetable: Timetable, monday: PlainDate, open: readonly
         slot,
         joinsAbove: areJoined(slot, slotAt(period - 1)),
         joinsBelow: areJoined(slot, slotAt(period + 1)),
-        due: dueThatDay.filter(({ subject }) => slot && subject && isSameSubject(subject, slot.subject)),
+        due: dueThatDay.filter(
+          ({ subject }) => slot && subject && isSameSubject(subject, slot.subject),
+        ),
       };
     });
-    const closedFor = isSchoolDay(timetable, date) ? undefined : (holidayOn(timetable, date)?.name ?? 'Out of term');
+    const closedFor = isSchoolDay(timetable, date)
+      ? undefined
+      : (holidayOn(timetable, date)?.name ?? 'Out of term');
     return { weekday, date, closedFor, cells };
   });
 }

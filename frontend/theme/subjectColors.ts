@@ -37,5 +37,10 @@ export function inkOn(color: string): string {
 
 /** The colour as a see-through tint. */
 export function translucent(color: string, opacity: number): string {
-  return color + Math.round(opacity * 255).toString(16).padStart(2, '0');
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
 }

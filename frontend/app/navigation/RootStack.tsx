@@ -55,7 +55,7 @@ export function RootStack(): ReactNode {
             <Stack.Screen name="NewSubmission" component={NewSubmissionScreen} />
             <Stack.Screen name="Submission" component={SubmissionScreen} />
             <Stack.Screen name="EditSubmission" component={EditSubmissionScreen} />
-<Stack.Screen name="MoveOverdue" component={MoveOverdueScreen} />
+            <Stack.Screen name="MoveOverdue" component={MoveOverdueScreen} />
             <Stack.Screen name="PlanSession" component={PlanSessionScreen} />
             <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
             <Stack.Screen name="StudyPreferences" component={StudyPreferencesScreen} />

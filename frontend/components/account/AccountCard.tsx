@@ -8,7 +8,11 @@ import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { SyncProblems, SyncRow } from './SyncStatus';
 
-const METHODS: Record<User['authMethod'], string> = { email: 'e-mail', google: 'Google', twitter: 'Twitter' };
+const METHODS: Record<User['authMethod'], string> = {
+  email: 'e-mail',
+  google: 'Google',
+  twitter: 'Twitter',
+};
 
 export function AccountCard(): ReactNode {
   const navigation = useNavigation();
@@ -17,13 +21,26 @@ export function AccountCard(): ReactNode {
     <Section title="Account">
       {user ? (
         <RowGroup>
-          <Row icon="person-circle-outline" label={user.email ?? 'Your account'} detail={`Signed in with ${METHODS[user.authMethod]}`} />
+          <Row
+            icon="person-circle-outline"
+            label={user.email ?? 'Your account'}
+            detail={`Signed in with ${METHODS[user.authMethod]}`}
+          />
           <SyncRow />
         </RowGroup>
       ) : (
         <RowGroup>
-          <Row icon="person-circle-outline" label="Trial" detail="Your work is on this device only" />
-          <LinkRow icon="cloud-upload-outline" tone="accent" label="Upgrade from trial" onPress={() => navigation.navigate('Upgrade')} />
+          <Row
+            icon="person-circle-outline"
+            label="Trial"
+            detail="Your work is on this device only"
+          />
+          <LinkRow
+            icon="cloud-upload-outline"
+            tone="accent"
+            label="Upgrade from trial"
+            onPress={() => navigation.navigate('Upgrade')}
+          />
         </RowGroup>
       )}
       <SyncProblems />

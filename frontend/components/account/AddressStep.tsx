@@ -23,9 +23,26 @@ export function AddressStep({ onSent }: { onSent: (email: string) => void }): Re
     }),
   );
   return (
-    <Screen title="Continue with e-mail" footer={<Button label="Send link" busy={send.isBusy} onPress={send.run} />}>
-      <Text tone="quiet">There is no password. We send you a link that signs you in, or makes your account if you are new.</Text>
-      <FormText control={control} name="email" label="E-mail address" autoFocus inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} enterKeyHint="send" onSubmitEditing={send.run} />
+    <Screen
+      title="Continue with e-mail"
+      footer={<Button label="Send link" busy={send.isBusy} onPress={send.run} />}
+    >
+      <Text tone="quiet">
+        There is no password. We send you a link that signs you in, or makes your account if you are
+        new.
+      </Text>
+      <FormText
+        control={control}
+        name="email"
+        label="E-mail address"
+        autoFocus
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={send.run}
+      />
     </Screen>
   );
 }

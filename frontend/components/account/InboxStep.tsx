@@ -15,7 +15,13 @@ import { Screen } from '../ui/Screen';
 
 const resolver = yupResolver(object({ code: signInCode }));
 
-export function InboxStep({ email, onChangeAddress }: { email: string; onChangeAddress: () => void }): ReactNode {
+export function InboxStep({
+  email,
+  onChangeAddress,
+}: {
+  email: string;
+  onChangeAddress: () => void;
+}): ReactNode {
   const dispatch = useAppDispatch();
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { code: '' } });
   const verify = useTask(handleSubmit(({ code }) => dispatch(signInByMail({ email, code }))));
@@ -24,13 +30,33 @@ export function InboxStep({ email, onChangeAddress }: { email: string; onChangeA
     dispatch(confirmationShown({ message: 'A new link is on its way' }));
   });
   return (
-    <Screen title="Continue with e-mail" footer={<Button label="Sign in with code" busy={verify.isBusy} onPress={verify.run} />}>
+    <Screen
+      title="Continue with e-mail"
+      footer={<Button label="Sign in with code" busy={verify.isBusy} onPress={verify.run} />}
+    >
       <View>
-        <EmptyState icon="mail-unread-outline" title="Check your inbox" detail={`Open the link that we sent to ${email}. It works for ${SIGN_IN_LINK_MINUTES} minutes.`} />
+        <EmptyState
+          icon="mail-unread-outline"
+          title="Check your inbox"
+          detail={`Open the link that we sent to ${email}. It works for ${SIGN_IN_LINK_MINUTES} minutes.`}
+        />
       </View>
-      <FormText control={control} name="code" label="Or type the code from the e-mail" inputMode="numeric" autoComplete="one-time-code" onSubmitEditing={verify.run} />
+      <FormText
+        control={control}
+        name="code"
+        label="Or type the code from the e-mail"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={verify.run}
+      />
       <View className="flex-row flex-wrap justify-center">
-        <Button compact kind="plain" label="Send a new link" busy={resend.isBusy} onPress={resend.run} />
+        <Button
+          compact
+          kind="plain"
+          label="Send a new link"
+          busy={resend.isBusy}
+          onPress={resend.run}
+        />
         <Button compact kind="plain" label="Use another address" onPress={onChangeAddress} />
       </View>
     </Screen>

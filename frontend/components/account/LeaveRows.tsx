@@ -13,8 +13,18 @@ export function LeaveRows(): ReactNode {
   const signOut = useTask(useSignOut());
   return (
     <RowGroup>
-      {isSignedIn && (signOut.isBusy ? <Row icon="log-out-outline" label="Signing out…" /> : <LinkRow icon="log-out-outline" label="Sign out" onPress={signOut.run} />)}
-      <LinkRow icon="trash-outline" tone="danger" label="Delete my account and data" onPress={() => navigation.navigate('DeleteAccount')} />
+      {isSignedIn &&
+        (signOut.isBusy ? (
+          <Row icon="log-out-outline" label="Signing out…" />
+        ) : (
+          <LinkRow icon="log-out-outline" label="Sign out" onPress={signOut.run} />
+        ))}
+      <LinkRow
+        icon="trash-outline"
+        tone="danger"
+        label="Delete my account and data"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </RowGroup>
   );
 }

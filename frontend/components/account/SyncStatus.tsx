@@ -15,7 +15,11 @@ export function SyncRow(): ReactNode {
   const syncedAt = useAppSelector((state) => state.sync.syncedAt);
   const syncNow = useTask(() => dispatch(sync({ retryRejected: true })));
   return (
-    <Row icon="sync-outline" label="Last sync" detail={syncedAt ? formatWhen(syncedAt, today) : 'Not yet'}>
+    <Row
+      icon="sync-outline"
+      label="Last sync"
+      detail={syncedAt ? formatWhen(syncedAt, today) : 'Not yet'}
+    >
       <Button compact kind="secondary" label="Sync" busy={syncNow.isBusy} onPress={syncNow.run} />
     </Row>
   );
@@ -25,7 +29,8 @@ export function SyncProblems(): ReactNode {
   const problems = Object.values(useAppSelector((state) => state.sync.problems));
   return (
     <Hint tone="warning">
-      {problems.length > 0 && `${plural(problems.length, 'item is', 'items are')} not synced, but safe on this device. ${problems[0]}`}
+      {problems.length > 0 &&
+        `${plural(problems.length, 'item is', 'items are')} not synced, but safe on this device. ${problems[0]}`}
     </Hint>
   );
 }

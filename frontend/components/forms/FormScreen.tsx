@@ -12,7 +12,10 @@ interface Props<Values extends FieldValues> {
   children: ReactNode;
 }
 
-export function FormScreen<Values extends FieldValues>({ editor, ...screen }: Props<Values>): ReactNode {
+export function FormScreen<Values extends FieldValues>({
+  editor,
+  ...screen
+}: Props<Values>): ReactNode {
   // The field at fault may be scrolled out of sight.
   const hasErrors = Object.keys(editor.form.formState.errors).length > 0;
   return (

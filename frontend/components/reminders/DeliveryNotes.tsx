@@ -14,11 +14,17 @@ export function DeliveryNotes(): ReactNode {
   const exactAlarms = useTask(() => dispatch(allowExactAlarms()));
 
   if (!notifier) return <Hint tone="warning">This browser can’t show notifications.</Hint>;
-  if (Platform.OS === 'web') return <Hint>In a browser, reminders arrive only while Foredue is open in a tab.</Hint>;
+  if (Platform.OS === 'web')
+    return <Hint>In a browser, reminders arrive only while Foredue is open in a tab.</Hint>;
   if (!notifier.openExactAlarmSettings) return null;
   return (
     <RowGroup>
-      <LinkRow icon="alarm-outline" label="Allow alarms" detail="Without them, Android can deliver reminders late" onPress={exactAlarms.run} />
+      <LinkRow
+        icon="alarm-outline"
+        label="Allow alarms"
+        detail="Without them, Android can deliver reminders late"
+        onPress={exactAlarms.run}
+      />
     </RowGroup>
   );
 }

@@ -15,7 +15,8 @@ export function ReminderSwitches(): ReactNode {
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.settings.reminders);
   const [typedTime, setTypedTime] = useState<string | null>(settings.eveningTime);
-  const change = (changes: Partial<ReminderSettings>): void => void dispatch(changeSettings({ reminders: { ...settings, ...changes } }));
+  const change = (changes: Partial<ReminderSettings>): void =>
+    void dispatch(changeSettings({ reminders: { ...settings, ...changes } }));
   const changeTime = (eveningTime: string | null): void => {
     setTypedTime(eveningTime);
     if (eveningTime) change({ eveningTime });
@@ -26,18 +27,38 @@ export function ReminderSwitches(): ReactNode {
       <Section title="Deadlines">
         <RowGroup>
           <View>
-            <SwitchRow label="The evening before" value={settings.eveningBefore} onChange={(eveningBefore) => change({ eveningBefore })} />
+            <SwitchRow
+              label="The evening before"
+              value={settings.eveningBefore}
+              onChange={(eveningBefore) => change({ eveningBefore })}
+            />
             {settings.eveningBefore && (
               <View className="px-4 pb-4">
-                <PickerField hideLabel mode="time" label="Time of the evening reminder" value={typedTime} onChange={changeTime} error={typedTime ? undefined : 'Give a time'} />
+                <PickerField
+                  hideLabel
+                  mode="time"
+                  label="Time of the evening reminder"
+                  value={typedTime}
+                  onChange={changeTime}
+                  error={typedTime ? undefined : 'Give a time'}
+                />
               </View>
             )}
           </View>
           <View>
-            <SwitchRow label="Before a timed deadline" value={settings.beforeDeadline} onChange={(beforeDeadline) => change({ beforeDeadline })} />
+            <SwitchRow
+              label="Before a timed deadline"
+              value={settings.beforeDeadline}
+              onChange={(beforeDeadline) => change({ beforeDeadline })}
+            />
             {settings.beforeDeadline && (
               <View className="px-4 pb-4">
-                <MinuteChips name="How long before" usual={LEAD_MINUTES} value={settings.leadMinutes} onChange={(leadMinutes) => change({ leadMinutes })} />
+                <MinuteChips
+                  name="How long before"
+                  usual={LEAD_MINUTES}
+                  value={settings.leadMinutes}
+                  onChange={(leadMinutes) => change({ leadMinutes })}
+                />
               </View>
             )}
           </View>
@@ -45,8 +66,16 @@ export function ReminderSwitches(): ReactNode {
       </Section>
       <Section title="Focus">
         <RowGroup>
-          <SwitchRow label="When a planned session starts" value={settings.sessionStart} onChange={(sessionStart) => change({ sessionStart })} />
-          <SwitchRow label="When the timer ends" value={settings.timerEnd} onChange={(timerEnd) => change({ timerEnd })} />
+          <SwitchRow
+            label="When a planned session starts"
+            value={settings.sessionStart}
+            onChange={(sessionStart) => change({ sessionStart })}
+          />
+          <SwitchRow
+            label="When the timer ends"
+            value={settings.timerEnd}
+            onChange={(timerEnd) => change({ timerEnd })}
+          />
         </RowGroup>
       </Section>
     </>

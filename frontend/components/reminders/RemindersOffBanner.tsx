@@ -10,19 +10,40 @@ export function RemindersOffBanner({ dismissable }: { dismissable?: boolean }): 
   const dispatch = useAppDispatch();
   const { notifier } = useServices();
   const { permission, areWanted } = useAppSelector((state) => state.reminders);
-  const { hasAskedForNotifications, hasDismissedRemindersOff } = useAppSelector((state) => state.settings);
+  const { hasAskedForNotifications, hasDismissedRemindersOff } = useAppSelector(
+    (state) => state.settings,
+  );
   const isDenied = permission === 'denied';
   const isMissingOut = areWanted && (isDenied || hasAskedForNotifications);
 
   if (!notifier || permission === 'granted') return null;
   if (dismissable && (hasDismissedRemindersOff || !isMissingOut)) return null;
 
-  const advice = isDenied && !notifier.openSettings ? 'Allow notifications for this site in your browser’s settings.' : 'Allow notifications to get them.';
+  const advice =
+    isDenied && !notifier.openSettings
+      ? 'Allow notifications for this site in your browser’s settings.'
+      : 'Allow notifications to get them.';
   return (
     <Banner icon="notifications-off-outline" message={`Reminders are off. ${advice}`}>
-      {dismissable && <Button compact kind="plain" label="Dismiss" onPress={() => dispatch(changeSettings({ hasDismissedRemindersOff: true }))} />}
-      {!isDenied && <Button compact kind="plain" label="Allow" onPress={() => dispatch(askForNotifications())} />}
-      {isDenied && notifier.openSettings && <Button compact kind="plain" label="Open settings" onPress={notifier.openSettings} />}
+      {dismissable && (
+        <Button
+          compact
+          kind="plain"
+          label="Dismiss"
+          onPress={() => dispatch(changeSettings({ hasDismissedRemindersOff: true }))}
+        />
+      )}
+      {!isDenied && (
+        <Button
+          compact
+          kind="plain"
+          label="Allow"
+          onPress={() => dispatch(askForNotifications())}
+        />
+      )}
+      {isDenied && notifier.openSettings && (
+        <Button compact kind="plain" label="Open settings" onPress={notifier.openSettings} />
+      )}
     </Banner>
   );
 }

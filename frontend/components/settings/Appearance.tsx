@@ -15,7 +15,12 @@ export function Appearance(): ReactNode {
   const chosen = useAppSelector((state) => state.settings.appearance);
   return (
     <Section title="Appearance">
-      <Pills name="Appearance" options={APPEARANCES} value={chosen} onChange={(appearance) => dispatch(changeSettings({ appearance }))} />
+      <Pills
+        name="Appearance"
+        options={APPEARANCES}
+        value={chosen}
+        onChange={(appearance) => dispatch(changeSettings({ appearance }))}
+      />
     </Section>
   );
 }

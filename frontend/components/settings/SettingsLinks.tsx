@@ -11,20 +11,53 @@ export function SettingsLinks(): ReactNode {
     <>
       <Section title="Studying">
         <RowGroup>
-          <LinkRow icon="notifications-outline" label="Notifications" onPress={() => navigation.navigate('NotificationSettings')} />
-          <LinkRow icon="time-outline" label="Study preferences" onPress={() => navigation.navigate('StudyPreferences')} />
-          <LinkRow icon="link-outline" label="Integrations" onPress={() => navigation.navigate('Integrations')} />
+          <LinkRow
+            icon="notifications-outline"
+            label="Notifications"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <LinkRow
+            icon="time-outline"
+            label="Study preferences"
+            onPress={() => navigation.navigate('StudyPreferences')}
+          />
+          <LinkRow
+            icon="link-outline"
+            label="Integrations"
+            onPress={() => navigation.navigate('Integrations')}
+          />
           <View role="button" aria-disabled accessible>
-            <Row icon="albums-outline" tone="quiet" label="Memorization cards" detail="Coming later" />
+            <Row
+              icon="albums-outline"
+              tone="quiet"
+              label="Memorization cards"
+              detail="Coming later"
+            />
           </View>
         </RowGroup>
       </Section>
       <Section title="Your data">
         <RowGroup>
-          <LinkRow icon="download-outline" label="Import calendar file" onPress={() => navigation.navigate('CalendarImport')} />
-          <LinkRow icon="calendar-outline" label="Calendar address" onPress={() => navigation.navigate('CalendarAddress')} />
-          <LinkRow icon="archive-outline" label="Backup" onPress={() => navigation.navigate('Backup')} />
-          <LinkRow icon="shield-checkmark-outline" label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <LinkRow
+            icon="download-outline"
+            label="Import calendar file"
+            onPress={() => navigation.navigate('CalendarImport')}
+          />
+          <LinkRow
+            icon="calendar-outline"
+            label="Calendar address"
+            onPress={() => navigation.navigate('CalendarAddress')}
+          />
+          <LinkRow
+            icon="archive-outline"
+            label="Backup"
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <LinkRow
+            icon="shield-checkmark-outline"
+            label="Privacy"
+            onPress={() => navigation.navigate('Privacy')}
+          />
         </RowGroup>
       </Section>
     </>

@@ -1,6 +1,7 @@
 /** `docs/privacy.md` gives operators the technical side. Change the two together. */
 export const PRIVACY_NOTICE = {
-  'In the trial': 'Your work stays on this device. Foredue asks for no personal details and uploads none of it.',
+  'In the trial':
+    'Your work stays on this device. Foredue asks for no personal details and uploads none of it.',
   'With an account':
     'The Foredue server keeps your e-mail address or the id that Google or Twitter gives you, your time zone, and your submissions, sessions, timetable and study preferences. It uses them only to keep your devices in step. There are no adverts and no tracking.',
   Canvas:

@@ -16,7 +16,8 @@ const DONE = { label: 'Done', urgency: 'calm' } as const;
 
 export function DueBadge({ submission }: { submission: Submission }): ReactNode {
   const clock = useAppSelector(selectDayClock);
-  const { label, urgency } = submission.status === 'done' ? DONE : dueBadge(submission.dueAt, clock);
+  const { label, urgency } =
+    submission.status === 'done' ? DONE : dueBadge(submission.dueAt, clock);
   const { fill, tone } = LOOKS[urgency];
   return (
     <View className={`rounded-full px-2.5 py-1 ${fill}`}>

@@ -23,7 +23,9 @@ export function DueFields({ form: { control }, change }: EditForm<SubmissionDraf
     <View className="gap-3">
       <FieldPair>
         <FormPicker control={control} name="dueDate" mode="date" label="Due date" optional />
-        {(date !== null || time !== null) && <FormPicker control={control} name="dueTime" mode="time" label="Due time" optional />}
+        {(date !== null || time !== null) && (
+          <FormPicker control={control} name="dueTime" mode="time" label="Due time" optional />
+        )}
       </FieldPair>
       <View className="flex-row flex-wrap gap-2">
         {usualDueDates(todayOf(clock)).map(({ label, dueDate }) => (
@@ -35,9 +37,13 @@ export function DueFields({ form: { control }, change }: EditForm<SubmissionDraf
             onPress={() => change({ dueDate, dueTime: isNextClass ? null : time })}
           />
         ))}
-        {nextClass && <Chip label="Next class" selected={isNextClass} onPress={() => change(nextClass)} />}
+        {nextClass && (
+          <Chip label="Next class" selected={isNextClass} onPress={() => change(nextClass)} />
+        )}
       </View>
-      <Hint tone="warning">{isInThePast(date, time, clock) && 'This due date is in the past.'}</Hint>
+      <Hint tone="warning">
+        {isInThePast(date, time, clock) && 'This due date is in the past.'}
+      </Hint>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { HomeList } from '@/hooks/submissions/useHomeList';
+import { QuickAdd } from '../quickAdd/QuickAdd';
 import { IconButton } from '../ui/IconButton';
 import { Pills } from '../ui/Pills';
 import { SearchFields } from './SearchFields';
@@ -18,7 +19,14 @@ export function HomeControls({ status, setStatus, search, setSearch }: HomeList)
       {search && <SearchFields search={search} onChange={setSearch} />}
       {/* Hidden rather than removed, so that a half-typed line outlasts a search. */}
       <View className={search ? 'hidden' : ''}>
-        <IconButton kind="primary" icon="add" name="Add submission" onPress={() => navigation.navigate('NewSubmission')} />
+        <QuickAdd>
+          <IconButton
+            kind="primary"
+            icon="add"
+            name="Add submission"
+            onPress={() => navigation.navigate('NewSubmission')}
+          />
+        </QuickAdd>
       </View>
       <Pills name="Show" options={FILTERS} value={status} onChange={setStatus} />
     </View>

@@ -11,7 +11,13 @@ export function OverdueBanner(): ReactNode {
   if (count < 2) return null;
   return (
     <Banner icon="arrow-redo-outline" tone="accent" message={`${count} are overdue`}>
-      <Button compact kind="plain" label="Move" name="Move overdue work" onPress={() => navigation.navigate('MoveOverdue')} />
+      <Button
+        compact
+        kind="plain"
+        label="Move"
+        name="Move overdue work"
+        onPress={() => navigation.navigate('MoveOverdue')}
+      />
     </Banner>
   );
 }

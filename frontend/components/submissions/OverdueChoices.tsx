@@ -12,7 +12,14 @@ import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { DueBadge } from './DueBadge';
 
-export function OverdueChoices({ overdue, leftOut, toggle, date, setDate, dateProblem }: MoveOverdue): ReactNode {
+export function OverdueChoices({
+  overdue,
+  leftOut,
+  toggle,
+  date,
+  setDate,
+  dateProblem,
+}: MoveOverdue): ReactNode {
   const today = useAppSelector(selectToday);
   const dates = usualDueDates(today).map(({ label, dueDate }) => ({ label, value: dueDate }));
   return (
@@ -21,13 +28,24 @@ export function OverdueChoices({ overdue, leftOut, toggle, date, setDate, datePr
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
         <View className="gap-3 px-5 pb-4 pt-2">
-          <PickerField mode="date" label="New due date" value={date} onChange={setDate} error={dateProblem} />
+          <PickerField
+            mode="date"
+            label="New due date"
+            value={date}
+            onChange={setDate}
+            error={dateProblem}
+          />
           <ChipChoice name="Usual dates" options={dates} value={date} onChange={setDate} />
         </View>
       }
       ListEmptyComponent={<EmptyState icon="sunny-outline" title="Nothing is overdue" />}
       renderItem={({ item }) => (
-        <Checkbox name={item.title} checked={!leftOut.includes(item.id)} onPress={() => toggle(item.id)} className="mx-5 mb-2.5 rounded-2xl bg-card p-4">
+        <Checkbox
+          name={item.title}
+          checked={!leftOut.includes(item.id)}
+          onPress={() => toggle(item.id)}
+          className="mx-5 mb-2.5 rounded-2xl bg-card p-4"
+        >
           <View className="flex-1 flex-row flex-wrap items-center gap-2">
             <Text className="shrink grow basis-28">{item.title}</Text>
             <DueBadge submission={item} />

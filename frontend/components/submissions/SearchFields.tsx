@@ -7,7 +7,13 @@ import { selectEverySubject } from '@/store/records/selectors';
 import { TextField } from '../forms/TextField';
 import { SubjectChips } from './SubjectChips';
 
-export function SearchFields({ search, onChange }: { search: Search; onChange: (search: Search) => void }): ReactNode {
+export function SearchFields({
+  search,
+  onChange,
+}: {
+  search: Search;
+  onChange: (search: Search) => void;
+}): ReactNode {
   const subjects = useAppSelector(selectEverySubject);
   return (
     <>
@@ -23,7 +29,11 @@ export function SearchFields({ search, onChange }: { search: Search; onChange: (
         onChangeText={(query) => onChange({ ...search, query })}
       />
       <ScrollView horizontal keyboardShouldPersistTaps="handled">
-        <SubjectChips subjects={subjects} value={search.subject} onChange={(subject) => onChange({ ...search, subject })} />
+        <SubjectChips
+          subjects={subjects}
+          value={search.subject}
+          onChange={(subject) => onChange({ ...search, subject })}
+        />
       </ScrollView>
     </>
   );

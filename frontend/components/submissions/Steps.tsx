@@ -24,19 +24,40 @@ export function Steps({ submission }: { submission: Submission }): ReactNode {
         <RowGroup>
           {steps.map(({ id, title, done }) => (
             <View key={id} className="flex-row items-center pr-1">
-              <Checkbox name={title} checked={done} onPress={() => save([{ entity: 'step', id, fields: { done: !done } }])} className="flex-1 py-3 pl-4 web:-outline-offset-4">
-                <Text tone={done ? 'quiet' : 'ink'} className={`flex-1 ${done ? 'line-through' : ''}`}>
+              <Checkbox
+                name={title}
+                checked={done}
+                onPress={() => save([{ entity: 'step', id, fields: { done: !done } }])}
+                className="flex-1 py-3 pl-4 web:-outline-offset-4"
+              >
+                <Text
+                  tone={done ? 'quiet' : 'ink'}
+                  className={`flex-1 ${done ? 'line-through' : ''}`}
+                >
                   {title}
                 </Text>
               </Checkbox>
-              <IconButton kind="plain" icon="close" name={`Remove ${title}`} onPress={() => save([deletion('step', id)], `Removed: ${title}`)} />
+              <IconButton
+                kind="plain"
+                icon="close"
+                name={`Remove ${title}`}
+                onPress={() => save([deletion('step', id)], `Removed: ${title}`)}
+              />
             </View>
           ))}
         </RowGroup>
       )}
       <View className="flex-row gap-2">
         <View className="flex-1">
-          <FormText control={control} name="title" label="New step" hideLabel placeholder="Add a step" blurOnSubmit={false} onSubmitEditing={add} />
+          <FormText
+            control={control}
+            name="title"
+            label="New step"
+            hideLabel
+            placeholder="Add a step"
+            blurOnSubmit={false}
+            onSubmitEditing={add}
+          />
         </View>
         <View className="pt-1">
           <IconButton kind="secondary" icon="add" name="Add step" onPress={add} />

@@ -14,7 +14,11 @@ export function SubjectChips({ subjects, value, onChange }: Props): ReactNode {
   return (
     <ChipChoice
       name="Your classes"
-      options={subjects.map((subject) => ({ label: subject, value: subject, color: colorOf(subject) }))}
+      options={subjects.map((subject) => ({
+        label: subject,
+        value: subject,
+        color: colorOf(subject),
+      }))}
       value={subjects.find((subject) => isSameSubject(subject, value ?? ''))}
       onChange={onChange}
       onClear={() => onChange(null)}

@@ -26,12 +26,24 @@ export function SubmissionDetail({ submission }: { submission: Submission }): Re
       title="Submission"
       actions={
         <>
-          <IconButton icon="create-outline" name="Edit" onPress={() => navigation.navigate('EditSubmission', { id })} />
-          <IconButton icon="trash-outline" name="Delete submission" onPress={() => remove(submission)} />
+          <IconButton
+            icon="create-outline"
+            name="Edit"
+            onPress={() => navigation.navigate('EditSubmission', { id })}
+          />
+          <IconButton
+            icon="trash-outline"
+            name="Delete submission"
+            onPress={() => remove(submission)}
+          />
         </>
       }
       footer={
-        status === 'open' ? <Button icon="checkmark" label="Mark done" onPress={toggle} /> : <Button kind="secondary" icon="arrow-undo-outline" label="Mark undone" onPress={toggle} />
+        status === 'open' ? (
+          <Button icon="checkmark" label="Mark done" onPress={toggle} />
+        ) : (
+          <Button kind="secondary" icon="arrow-undo-outline" label="Mark undone" onPress={toggle} />
+        )
       }
     >
       <SubmissionFacts submission={submission} />

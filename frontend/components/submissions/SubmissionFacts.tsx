@@ -18,7 +18,12 @@ import { Text } from '../ui/Text';
 import { DueBadge } from './DueBadge';
 import { FREQUENCIES } from './repeatLabels';
 
-const SOURCES: Record<Submission['source'], string> = { manual: 'Manual', canvas: 'Canvas', timetable: 'Timetable', calendar: 'Calendar' };
+const SOURCES: Record<Submission['source'], string> = {
+  manual: 'Manual',
+  canvas: 'Canvas',
+  timetable: 'Timetable',
+  calendar: 'Calendar',
+};
 
 export function SubmissionFacts({ submission }: { submission: Submission }): ReactNode {
   const { id, title, subject, dueAt, source, externalUrl, repeatId } = submission;
@@ -43,18 +48,28 @@ export function SubmissionFacts({ submission }: { submission: Submission }): Rea
         {!!subject && (
           <View className="max-w-full flex-row items-center gap-2">
             <Dot color={color} />
-            <Text variant="label" className="shrink">{subject}</Text>
+            <Text variant="label" className="shrink">
+              {subject}
+            </Text>
           </View>
         )}
       </View>
-      <Hint tone="warning">{problem !== undefined && `Not synced, but safe on this device. ${problem}`}</Hint>
+      <Hint tone="warning">
+        {problem !== undefined && `Not synced, but safe on this device. ${problem}`}
+      </Hint>
       <RowGroup>
-        {dueAt !== null && <ValueRow icon="calendar-outline" label="Due" value={formatWhen(dueAt, today)} />}
+        {dueAt !== null && (
+          <ValueRow icon="calendar-outline" label="Due" value={formatWhen(dueAt, today)} />
+        )}
         {frequency && <ValueRow icon="repeat" label="Repeats" value={frequency.label} />}
         <ValueRow icon="timer-outline" label="Focused" value={plural(minutes, 'minute')} />
         <ValueRow icon="enter-outline" label="Source" value={SOURCES[source]} />
         {externalUrl !== null && (
-          <LinkRow icon="open-outline" label={source === 'canvas' ? 'Open in Canvas' : 'Open at your school'} onPress={() => openLink.run(externalUrl)} />
+          <LinkRow
+            icon="open-outline"
+            label={source === 'canvas' ? 'Open in Canvas' : 'Open at your school'}
+            onPress={() => openLink.run(externalUrl)}
+          />
         )}
       </RowGroup>
     </View>

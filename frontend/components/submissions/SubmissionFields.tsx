@@ -21,20 +21,48 @@ interface Props extends EditForm<SubmissionDraft> {
 }
 
 export function SubmissionFields({ isNew, isLinked, ...editor }: Props): ReactNode {
-  const { form: { control }, change, submit } = editor;
+  const {
+    form: { control },
+    change,
+    submit,
+  } = editor;
   const [subject, estimate] = useWatch({ control, name: ['subject', 'estimateMinutes'] });
   const subjects = useAppSelector(selectSubjects);
   return (
     <>
-      <FormText control={control} name="title" label="Title" placeholder="What do you have to hand in?" autoFocus={isNew} readOnly={isLinked} enterKeyHint="done" onSubmitEditing={Platform.OS === 'web' ? submit : undefined} />
+      <FormText
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What do you have to hand in?"
+        autoFocus={isNew}
+        readOnly={isLinked}
+        enterKeyHint="done"
+        onSubmitEditing={Platform.OS === 'web' ? submit : undefined}
+      />
       <View className="gap-3">
-        <FormText control={control} name="subject" label="Subject" placeholder={subjects.length > 0 ? 'Pick one or type your own' : undefined} />
-        <SubjectChips subjects={subjects} value={subject} onChange={(picked) => change({ subject: picked ?? '' })} />
+        <FormText
+          control={control}
+          name="subject"
+          label="Subject"
+          placeholder={subjects.length > 0 ? 'Pick one or type your own' : undefined}
+        />
+        <SubjectChips
+          subjects={subjects}
+          value={subject}
+          onChange={(picked) => change({ subject: picked ?? '' })}
+        />
       </View>
       {!isLinked && <DueFields {...editor} />}
       <FormText control={control} name="notes" label="Notes" multiline />
       <Field label="How long will it take?">
-        <MinuteChips name="Estimate" usual={USUAL_ESTIMATES} value={estimate} onChange={(estimateMinutes) => change({ estimateMinutes })} onClear={() => change({ estimateMinutes: null })} />
+        <MinuteChips
+          name="Estimate"
+          usual={USUAL_ESTIMATES}
+          value={estimate}
+          onChange={(estimateMinutes) => change({ estimateMinutes })}
+          onClear={() => change({ estimateMinutes: null })}
+        />
       </Field>
       {!isLinked && <RepeatFields {...editor} />}
     </>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Submission } from '@foredue/core/records/submission';
+import { StartByCard } from '../plan/StartByCard';
+import { SubmissionSessions } from '../plan/SubmissionSessions';
 import { Button } from '../ui/Button';
 
 /** When to start an open submission, what is planned for it, and the ways to work on it. */
@@ -10,9 +12,23 @@ export function SubmissionWork({ submission }: { submission: Submission }): Reac
   const params = { submissionId: submission.id };
   return (
     <>
+      <StartByCard submission={submission} />
+      <SubmissionSessions submission={submission} />
       <View className="flex-row flex-wrap gap-3">
-        <Button kind="secondary" icon="calendar-outline" label="Plan session" className="grow" onPress={() => navigation.navigate('PlanSession', params)} />
-        <Button kind="secondary" icon="play-outline" label="Focus now" className="grow" onPress={() => navigation.navigate('FreeSession', params)} />
+        <Button
+          kind="secondary"
+          icon="calendar-outline"
+          label="Plan session"
+          className="grow"
+          onPress={() => navigation.navigate('PlanSession', params)}
+        />
+        <Button
+          kind="secondary"
+          icon="play-outline"
+          label="Focus now"
+          className="grow"
+          onPress={() => navigation.navigate('FreeSession', params)}
+        />
       </View>
     </>
   );

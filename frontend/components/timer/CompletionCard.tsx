@@ -25,7 +25,11 @@ export function CompletionCard({ session, submission, ...after }: Props): ReactN
   return (
     <Card className="w-full max-w-sm self-center">
       <View className="items-center gap-1 py-3">
-        <Icon name={isComplete ? 'checkmark-circle' : 'stop-circle-outline'} size={56} tone="accent" />
+        <Icon
+          name={isComplete ? 'checkmark-circle' : 'stop-circle-outline'}
+          size={56}
+          tone="accent"
+        />
         <Text level={1} variant="label" tone="quiet">
           {isComplete ? 'Session complete' : 'Session stopped'}
         </Text>
@@ -45,10 +49,29 @@ export function CompletionCard({ session, submission, ...after }: Props): ReactN
         </>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {after.breakMinutes > 0 && <Button compact kind="secondary" label="Take a break" className="grow" onPress={after.takeBreak} />}
-        <Button compact kind="secondary" label="Another round" className="grow" disabled={after.anotherRound.isBusy} onPress={after.anotherRound.run} />
+        {after.breakMinutes > 0 && (
+          <Button
+            compact
+            kind="secondary"
+            label="Take a break"
+            className="grow"
+            onPress={after.takeBreak}
+          />
+        )}
+        <Button
+          compact
+          kind="secondary"
+          label="Another round"
+          className="grow"
+          disabled={after.anotherRound.isBusy}
+          onPress={after.anotherRound.run}
+        />
       </View>
-      <Button kind={isOpen ? 'plain' : 'primary'} label={isOpen ? 'Not yet' : 'Finish'} onPress={after.finish} />
+      <Button
+        kind={isOpen ? 'plain' : 'primary'}
+        label={isOpen ? 'Not yet' : 'Finish'}
+        onPress={after.finish}
+      />
     </Card>
   );
 }

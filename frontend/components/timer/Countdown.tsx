@@ -6,7 +6,13 @@ import { Text } from '../ui/Text';
 
 const LARGEST_DIGITS = 96;
 
-export function Countdown({ msLeftAt, ink }: { msLeftAt: (now: number) => number; ink: string }): ReactNode {
+export function Countdown({
+  msLeftAt,
+  ink,
+}: {
+  msLeftAt: (now: number) => number;
+  ink: string;
+}): ReactNode {
   const time = formatCountdown(useSecondsLeft(msLeftAt));
   const fontSize = Math.min(LARGEST_DIGITS, (useWindowDimensions().width * 1.5) / time.length);
 
@@ -19,7 +25,12 @@ export function Countdown({ msLeftAt, ink }: { msLeftAt: (now: number) => number
           variant="figure"
           allowFontScaling={false}
           className="text-center"
-          style={{ color: ink, fontSize, lineHeight: fontSize * 1.3, width: fontSize * (character === ':' ? 0.3 : 0.68) }}
+          style={{
+            color: ink,
+            fontSize,
+            lineHeight: fontSize * 1.3,
+            width: fontSize * (character === ':' ? 0.3 : 0.68),
+          }}
         >
           {character}
         </Text>

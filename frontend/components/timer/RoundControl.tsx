@@ -17,7 +17,10 @@ interface Props {
 export function RoundControl({ icon, label, ink, onPress, quiet }: Props): ReactNode {
   return (
     <Touchable aria-label={label} onPress={onPress} className="items-center gap-2">
-      <View className={`items-center justify-center rounded-full ${quiet ? 'h-11 w-11' : 'h-20 w-20'}`} style={{ backgroundColor: translucent(ink, 0.16) }}>
+      <View
+        className={`items-center justify-center rounded-full ${quiet ? 'h-11 w-11' : 'h-20 w-20'}`}
+        style={{ backgroundColor: translucent(ink, 0.16) }}
+      >
         <Icon name={icon} size={quiet ? 24 : 32} color={ink} />
       </View>
       {!quiet && (

@@ -12,9 +12,16 @@ export function SessionEnded({ session }: { session: FocusSession }): ReactNode 
   const { submission, ink } = useSessionLook(session);
   const { breakEndsAt } = after;
 
-  if (breakEndsAt === undefined) return <CompletionCard session={session} submission={submission} {...after} />;
+  if (breakEndsAt === undefined)
+    return <CompletionCard session={session} submission={submission} {...after} />;
   return (
-    <TimerFace title="Break" detail="Stand up, stretch, drink some water." status="until the next round" msLeftAt={(now) => breakEndsAt - now} ink={ink}>
+    <TimerFace
+      title="Break"
+      detail="Stand up, stretch, drink some water."
+      status="until the next round"
+      msLeftAt={(now) => breakEndsAt - now}
+      ink={ink}
+    >
       <RoundControl icon="play" label="Another round" ink={ink} onPress={after.anotherRound.run} />
       <RoundControl icon="checkmark" label="Finish" ink={ink} onPress={after.finish} />
     </TimerFace>

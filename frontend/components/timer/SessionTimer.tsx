@@ -29,11 +29,28 @@ export function SessionTimer({ session }: { session: FocusSession }): ReactNode 
       ink={ink}
     >
       {state === 'running' ? (
-        <RoundControl icon="pause" label="Pause" ink={ink} onPress={() => save(pauseTimer(session, Date.now()))} />
+        <RoundControl
+          icon="pause"
+          label="Pause"
+          ink={ink}
+          onPress={() => save(pauseTimer(session, Date.now()))}
+        />
       ) : (
-        <RoundControl icon="play" label={state === 'paused' ? 'Resume' : 'Start'} ink={ink} onPress={() => dispatch(runSession(session))} />
+        <RoundControl
+          icon="play"
+          label={state === 'paused' ? 'Resume' : 'Start'}
+          ink={ink}
+          onPress={() => dispatch(runSession(session))}
+        />
       )}
-      {state !== 'planned' && <RoundControl icon="stop" label="Stop" ink={ink} onPress={() => save(stopTimer(session, Date.now()))} />}
+      {state !== 'planned' && (
+        <RoundControl
+          icon="stop"
+          label="Stop"
+          ink={ink}
+          onPress={() => save(stopTimer(session, Date.now()))}
+        />
+      )}
     </TimerFace>
   );
 }

@@ -19,18 +19,34 @@ export function TimerStage({ color, children }: { color: string; children: React
   // Shading away from the text's colour can only add contrast.
   const shade = isDeep ? colors.navy : colors.white;
   const easeIn = useMemo(
-    () => ({ animationName: { from: { backgroundColor: colors.page } }, animationDuration: reducesMotion ? 0 : 400 }),
+    () => ({
+      animationName: { from: { backgroundColor: colors.page } },
+      animationDuration: reducesMotion ? 0 : 400,
+    }),
     [colors.page, reducesMotion],
   );
 
   return (
-    <Animated.View style={{ flex: 1, backgroundColor: color, paddingTop: top, paddingBottom: bottom, ...easeIn }}>
+    <Animated.View
+      style={{ flex: 1, backgroundColor: color, paddingTop: top, paddingBottom: bottom, ...easeIn }}
+    >
       {useIsFocused() && <StatusBar style={isDeep ? 'light' : 'dark'} />}
-      <LinearGradient colors={[translucent(shade, 0.22), translucent(shade, 0)]} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[translucent(shade, 0.22), translucent(shade, 0)]}
+        style={StyleSheet.absoluteFill}
+      />
       <View className="items-start px-5 py-3">
-        <RoundControl quiet icon="chevron-down" label="Close timer" ink={ink} onPress={() => navigation.goBack()} />
+        <RoundControl
+          quiet
+          icon="chevron-down"
+          label="Close timer"
+          ink={ink}
+          onPress={() => navigation.goBack()}
+        />
       </View>
-      <ScrollView contentContainerClassName="w-full max-w-column grow justify-center self-center px-5 pb-12">{children}</ScrollView>
+      <ScrollView contentContainerClassName="w-full max-w-column grow justify-center self-center px-5 pb-12">
+        {children}
+      </ScrollView>
     </Animated.View>
   );
 }

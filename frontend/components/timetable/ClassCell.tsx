@@ -22,11 +22,21 @@ export function ClassCell({ cell, letters, isOff, onPress }: Props): ReactNode {
   const { slot, joinsAbove, joinsBelow, due } = cell;
   const { colors } = useTheme();
   if (!slot) {
-    return <Touchable aria-label={`Add class: ${cellName(cell)}`} onPress={onPress} className="mb-1 h-[4.5rem] rounded-xl bg-card" />;
+    return (
+      <Touchable
+        aria-label={`Add class: ${cellName(cell)}`}
+        onPress={onPress}
+        className="mb-1 h-[4.5rem] rounded-xl bg-card"
+      />
+    );
   }
 
   const fill = isOff ? colors.raised : slot.color;
-  const line = { maxFontSizeMultiplier: MAX_TEXT_SCALE, className: 'max-w-full text-center', style: { color: inkOn(fill) } };
+  const line = {
+    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    className: 'max-w-full text-center',
+    style: { color: inkOn(fill) },
+  };
   const dueLabel = due.length > 0 && `${due.length} due`;
   const shape = `${joinsAbove ? '' : 'rounded-t-xl'} ${joinsBelow ? 'h-[4.75rem]' : 'mb-1 h-[4.5rem] rounded-b-xl'}`;
 

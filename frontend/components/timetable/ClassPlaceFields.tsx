@@ -18,8 +18,14 @@ import { WEEKS } from './WeekNotes';
 
 const WEEK_CHOICES = [{ label: 'Every week', value: null }, ...WEEKS];
 
-export function ClassPlaceFields({ form: { control, formState }, change }: EditForm<ClassDraft>): ReactNode {
-  const [weekday, period, week, startTime, endTime] = useWatch({ control, name: ['weekday', 'period', 'week', 'startTime', 'endTime'] });
+export function ClassPlaceFields({
+  form: { control, formState },
+  change,
+}: EditForm<ClassDraft>): ReactNode {
+  const [weekday, period, week, startTime, endTime] = useWatch({
+    control,
+    name: ['weekday', 'period', 'week', 'startTime', 'endTime'],
+  });
   const { config } = useAppSelector(selectTimetable);
   const hasOwnTimes = startTime !== null || endTime !== null;
 
@@ -31,14 +37,42 @@ export function ClassPlaceFields({ form: { control, formState }, change }: EditF
   return (
     <>
       <Field label="Weekday" error={formState.errors.weekday?.message}>
-        <ChipChoice name="Weekday" options={weekdaysShown(config).map((value) => ({ value, label: formatWeekday(value, 'short') }))} value={weekday} onChange={(picked) => change({ weekday: picked })} />
+        <ChipChoice
+          name="Weekday"
+          options={weekdaysShown(config).map((value) => ({
+            value,
+            label: formatWeekday(value, 'short'),
+          }))}
+          value={weekday}
+          onChange={(picked) => change({ weekday: picked })}
+        />
       </Field>
       <Field label="Period" error={formState.errors.period?.message}>
-        <ChipChoice name="Period" options={periodsShown(config).map(({ index }) => ({ value: index, label: String(index) }))} value={period} onChange={(picked) => change({ period: picked })} />
+        <ChipChoice
+          name="Period"
+          options={periodsShown(config).map(({ index }) => ({
+            value: index,
+            label: String(index),
+          }))}
+          value={period}
+          onChange={(picked) => change({ period: picked })}
+        />
       </Field>
-      {config.weekAStartsOn !== null && <Pills name="Weeks" options={WEEK_CHOICES} value={week} onChange={(picked) => change({ week: picked })} />}
+      {config.weekAStartsOn !== null && (
+        <Pills
+          name="Weeks"
+          options={WEEK_CHOICES}
+          value={week}
+          onChange={(picked) => change({ week: picked })}
+        />
+      )}
       <RowGroup>
-        <SwitchRow label="Its own times" detail="For a late start or a long lecture" value={hasOwnTimes} onChange={setHasOwnTimes} />
+        <SwitchRow
+          label="Its own times"
+          detail="For a late start or a long lecture"
+          value={hasOwnTimes}
+          onChange={setHasOwnTimes}
+        />
       </RowGroup>
       {hasOwnTimes && (
         <FieldPair>

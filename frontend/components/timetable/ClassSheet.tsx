@@ -40,11 +40,23 @@ export function ClassSheet({ slot, due, onClose }: Props): ReactNode {
       </View>
       {due.map(({ id, title }) => (
         <View key={id} className="rounded-2xl border border-line">
-          <LinkRow icon="document-text-outline" label={title} detail="Due that day" onPress={leaveFor(() => navigation.navigate('Submission', { id }))} />
+          <LinkRow
+            icon="document-text-outline"
+            label={title}
+            detail="Due that day"
+            onPress={leaveFor(() => navigation.navigate('Submission', { id }))}
+          />
         </View>
       ))}
-      <Button label="Add submission for this class" onPress={leaveFor(() => navigation.navigate('NewSubmission', { classId: slot.id }))} />
-      <Button kind="secondary" label="Edit class" onPress={leaveFor(() => navigation.navigate('EditClass', { id: slot.id }))} />
+      <Button
+        label="Add submission for this class"
+        onPress={leaveFor(() => navigation.navigate('NewSubmission', { classId: slot.id }))}
+      />
+      <Button
+        kind="secondary"
+        label="Edit class"
+        onPress={leaveFor(() => navigation.navigate('EditClass', { id: slot.id }))}
+      />
     </Sheet>
   );
 }

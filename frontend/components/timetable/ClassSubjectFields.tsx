@@ -19,16 +19,26 @@ export function ClassSubjectFields({ form, change }: EditForm<ClassDraft>): Reac
   const subjects = useAppSelector(selectSubjects);
   const known = classBySubject(useAppSelector(selectClasses));
 
-  const type = (typed: string): void => change({ subject: typed, color: known.get(subjectKey(typed))?.color ?? color });
+  const type = (typed: string): void =>
+    change({ subject: typed, color: known.get(subjectKey(typed))?.color ?? color });
   const pick = (picked: string | null): void => {
     const usual = known.get(subjectKey(picked ?? ''));
-    change({ subject: picked ?? '', ...(usual && { room: usual.room, teacherLabel: usual.teacherLabel, color: usual.color }) });
+    change({
+      subject: picked ?? '',
+      ...(usual && { room: usual.room, teacherLabel: usual.teacherLabel, color: usual.color }),
+    });
   };
 
   return (
     <>
       <View className="gap-3">
-        <TextField label="Subject" autoFocus={subjects.length === 0} value={subject} onChangeText={type} error={formState.errors.subject?.message} />
+        <TextField
+          label="Subject"
+          autoFocus={subjects.length === 0}
+          value={subject}
+          onChangeText={type}
+          error={formState.errors.subject?.message}
+        />
         <SubjectChips subjects={subjects} value={subject} onChange={pick} />
       </View>
       <FieldPair>

@@ -5,7 +5,13 @@ import { Field } from '../forms/Field';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-export function ColorSwatches({ value, onChange }: { value: string; onChange: (color: string) => void }): ReactNode {
+export function ColorSwatches({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}): ReactNode {
   return (
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" className="flex-row flex-wrap gap-3.5">

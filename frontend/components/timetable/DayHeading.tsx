@@ -9,7 +9,11 @@ import { Text } from '../ui/Text';
 export function DayHeading({ day: { weekday, date } }: { day: GridDay }): ReactNode {
   const isToday = useAppSelector(selectToday) === date;
   return (
-    <View accessible aria-current={isToday && 'date'} className={`flex-1 items-center rounded-xl py-1 ${isToday ? 'bg-action' : ''}`}>
+    <View
+      accessible
+      aria-current={isToday && 'date'}
+      className={`flex-1 items-center rounded-xl py-1 ${isToday ? 'bg-action' : ''}`}
+    >
       <Text variant="caption" tone={isToday ? 'white' : 'quiet'}>
         {formatWeekday(weekday, 'short')}
       </Text>

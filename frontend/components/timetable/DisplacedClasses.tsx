@@ -20,7 +20,12 @@ export function DisplacedClasses(): ReactNode {
         <Hint>Another device put a different class in the same cell. Move or delete these.</Hint>
         <RowGroup>
           {displaced.map((slot) => (
-            <LinkRow key={slot.id} label={slot.subject} detail={cellName(slot)} onPress={() => navigation.navigate('EditClass', { id: slot.id })} />
+            <LinkRow
+              key={slot.id}
+              label={slot.subject}
+              detail={cellName(slot)}
+              onPress={() => navigation.navigate('EditClass', { id: slot.id })}
+            />
           ))}
         </RowGroup>
       </Section>

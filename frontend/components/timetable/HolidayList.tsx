@@ -9,14 +9,26 @@ import { Section } from '../ui/Section';
 
 export function HolidayList(): ReactNode {
   const navigation = useNavigation();
-  const holidays = [...useAppSelector(selectTimetable).holidays].sort((a, b) => Date.parse(a.startsOn) - Date.parse(b.startsOn));
+  const holidays = [...useAppSelector(selectTimetable).holidays].sort(
+    (a, b) => Date.parse(a.startsOn) - Date.parse(b.startsOn),
+  );
   return (
     <Section title="Holidays">
       <RowGroup>
         {holidays.map(({ id, name, startsOn, endsOn }) => (
-          <LinkRow key={id} icon="sunny-outline" label={name} detail={formatDateRange(startsOn, endsOn)} onPress={() => navigation.navigate('EditHoliday', { id })} />
+          <LinkRow
+            key={id}
+            icon="sunny-outline"
+            label={name}
+            detail={formatDateRange(startsOn, endsOn)}
+            onPress={() => navigation.navigate('EditHoliday', { id })}
+          />
         ))}
-        <LinkRow icon="add" label="Add a holiday" onPress={() => navigation.navigate('EditHoliday')} />
+        <LinkRow
+          icon="add"
+          label="Add a holiday"
+          onPress={() => navigation.navigate('EditHoliday')}
+        />
       </RowGroup>
     </Section>
   );

@@ -20,11 +20,20 @@ export function PeriodColumn({ days }: { days: GridDay[] }): ReactNode {
       {periodsShown(config).map(({ index, start, end }) => {
         const isNow = isAtSchool && start <= time && time < end;
         return (
-          <View key={index} accessible className={`mb-1 h-[4.5rem] items-center justify-center rounded-xl ${isNow ? 'bg-action' : ''}`}>
+          <View
+            key={index}
+            accessible
+            className={`mb-1 h-[4.5rem] items-center justify-center rounded-xl ${isNow ? 'bg-action' : ''}`}
+          >
             <Text variant="strong" tone={isNow ? 'white' : 'ink'} maxFontSizeMultiplier={1.2}>
               {index}
             </Text>
-            <Text variant="caption" tone={isNow ? 'white' : 'quiet'} maxFontSizeMultiplier={1.1} className="text-center">
+            <Text
+              variant="caption"
+              tone={isNow ? 'white' : 'quiet'}
+              maxFontSizeMultiplier={1.1}
+              className="text-center"
+            >
               {/* "AM" follows a space that does not break, and needs a line of its own here. */}
               {isNow ? 'Now' : formatWallTime(start).replace(/\s/g, ' ')}
             </Text>

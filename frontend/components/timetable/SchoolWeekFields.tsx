@@ -17,19 +17,40 @@ const EDGES = ['start', 'end'] as const;
 
 export function SchoolWeekFields({ form: { control }, change }: EditForm<SchoolWeek>): ReactNode {
   const navigation = useNavigation();
-  const [periodsPerDay, periods, showWeekend] = useWatch({ control, name: ['periodsPerDay', 'periods', 'showWeekend'] });
+  const [periodsPerDay, periods, showWeekend] = useWatch({
+    control,
+    name: ['periodsPerDay', 'periods', 'showWeekend'],
+  });
   const day = { periodsPerDay, periods };
   const problems = periodProblems(day);
 
   return (
     <>
       <RowGroup>
-        <StepperRow label="Periods per day" min={1} max={MAX_PERIODS} value={periodsPerDay} onChange={(count) => change({ periodsPerDay: count })} />
-        <SwitchRow label="Show Saturday and Sunday" value={showWeekend} onChange={(isOn) => change({ showWeekend: isOn })} />
-        <LinkRow label="Term and holidays" detail="Dates, A/B weeks, a new term" onPress={() => navigation.navigate('Term')} />
+        <StepperRow
+          label="Periods per day"
+          min={1}
+          max={MAX_PERIODS}
+          value={periodsPerDay}
+          onChange={(count) => change({ periodsPerDay: count })}
+        />
+        <SwitchRow
+          label="Show Saturday and Sunday"
+          value={showWeekend}
+          onChange={(isOn) => change({ showWeekend: isOn })}
+        />
+        <LinkRow
+          label="Term and holidays"
+          detail="Dates, A/B weeks, a new term"
+          onPress={() => navigation.navigate('Term')}
+        />
       </RowGroup>
       {periodsShown(day).map((period) => (
-        <Field key={period.index} label={`Period ${period.index}`} error={problems.get(period.index)}>
+        <Field
+          key={period.index}
+          label={`Period ${period.index}`}
+          error={problems.get(period.index)}
+        >
           <View className="flex-row flex-wrap gap-3">
             {EDGES.map((edge) => (
               <View key={edge} className="grow basis-32">
@@ -38,7 +59,9 @@ export function SchoolWeekFields({ form: { control }, change }: EditForm<SchoolW
                   mode="time"
                   label={`Period ${period.index} ${edge}`}
                   value={period[edge]}
-                  onChange={(time) => change({ periods: withPeriod(day, { ...period, [edge]: time ?? '' }) })}
+                  onChange={(time) =>
+                    change({ periods: withPeriod(day, { ...period, [edge]: time ?? '' }) })
+                  }
                 />
               </View>
             ))}

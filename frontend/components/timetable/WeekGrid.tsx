@@ -10,14 +10,25 @@ import { DayHeading } from './DayHeading';
 import { DisplacedClasses } from './DisplacedClasses';
 import { PeriodColumn } from './PeriodColumn';
 
-export const WeekGrid = memo(function WeekGrid({ days, week }: { days: GridDay[]; week?: Week }): ReactNode {
+export const WeekGrid = memo(function WeekGrid({
+  days,
+  week,
+}: {
+  days: GridDay[];
+  week?: Week;
+}): ReactNode {
   const navigation = useNavigation();
   const [opened, setOpened] = useState<GridCell>();
   const { gridWidth, letters } = useGridSize(days.length);
 
   const open = (cell: GridCell): void => {
     if (cell.slot) setOpened(cell);
-    else navigation.navigate('EditClass', { weekday: cell.weekday, period: cell.period, ...(week && { week }) });
+    else
+      navigation.navigate('EditClass', {
+        weekday: cell.weekday,
+        period: cell.period,
+        ...(week && { week }),
+      });
   };
 
   return (
@@ -36,7 +47,13 @@ export const WeekGrid = memo(function WeekGrid({ days, week }: { days: GridDay[]
               {days.map(({ weekday, cells, closedFor }) => (
                 <View key={weekday} className="flex-1">
                   {cells.map((cell) => (
-                    <ClassCell key={cell.period} cell={cell} letters={letters} isOff={closedFor !== undefined} onPress={() => open(cell)} />
+                    <ClassCell
+                      key={cell.period}
+                      cell={cell}
+                      letters={letters}
+                      isOff={closedFor !== undefined}
+                      onPress={() => open(cell)}
+                    />
                   ))}
                 </View>
               ))}
@@ -45,7 +62,9 @@ export const WeekGrid = memo(function WeekGrid({ days, week }: { days: GridDay[]
           </ScrollView>
         </View>
       </ScrollView>
-      {opened?.slot && <ClassSheet slot={opened.slot} due={opened.due} onClose={() => setOpened(undefined)} />}
+      {opened?.slot && (
+        <ClassSheet slot={opened.slot} due={opened.due} onClose={() => setOpened(undefined)} />
+      )}
     </>
   );
 });

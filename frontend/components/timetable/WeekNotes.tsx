@@ -22,7 +22,9 @@ export function WeekNotes({ days, week, setWeek }: TimetableWeek): ReactNode {
     <View className="max-w-column gap-2 px-5 pb-2">
       {week && <Pills name="Week" options={WEEKS} value={week} onChange={setWeek} />}
       {reasons.map((reason) => (
-        <Hint key={reason}>{`${reason}: no classes ${spanOf(days.filter(({ closedFor }) => closedFor === reason))}`}</Hint>
+        <Hint
+          key={reason}
+        >{`${reason}: no classes ${spanOf(days.filter(({ closedFor }) => closedFor === reason))}`}</Hint>
       ))}
       <Hint>{isEmpty && 'Tap a cell to add a class.'}</Hint>
     </View>

@@ -6,7 +6,11 @@ import { Screen } from './Screen';
 export function Missing({ kind }: { kind: string }): ReactNode {
   return (
     <Screen title={kind}>
-      <EmptyState icon="help-circle-outline" title={`This ${kind.toLowerCase()} isn’t here`} detail="It may have been deleted, or not have synced yet." />
+      <EmptyState
+        icon="help-circle-outline"
+        title={`This ${kind.toLowerCase()} isn’t here`}
+        detail="It may have been deleted, or not have synced yet."
+      />
     </Screen>
   );
 }

@@ -42,13 +42,25 @@ export function LinkRow({ onPress, ...row }: RowProps & { onPress: () => void })
 }
 
 /** Icon, label, and a value that drops below them where it does not fit. */
-export function ValueRow({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
+export function ValueRow({
+  icon,
+  label,
+  value,
+}: {
+  icon: IconName;
+  label: string;
+  value: string;
+}): ReactNode {
   return (
     <View accessible className="min-h-12 flex-row items-center gap-3 px-4 py-2">
       <Icon name={icon} size={20} tone="accent" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="small" tone="quiet">{label}</Text>
-        <Text variant="label" className="shrink">{value}</Text>
+        <Text variant="small" tone="quiet">
+          {label}
+        </Text>
+        <Text variant="label" className="shrink">
+          {value}
+        </Text>
       </View>
     </View>
   );

@@ -36,7 +36,11 @@ export function useSignInLink(): SignInLink {
         // Someone else's link would take this device's work into their account, so others ask first.
         wasAskedHere && !wasSignedIn ? dispatch(signInByMail({ token })) : setOutcome({ email }),
       )
-      .catch((error: unknown) => setOutcome({ problem: error instanceof ApiError ? error.message : 'Signing in didn’t work' }));
+      .catch((error: unknown) =>
+        setOutcome({
+          problem: error instanceof ApiError ? error.message : 'Signing in didn’t work',
+        }),
+      );
   }, [dispatch, token, wasSignedIn]);
 
   const proceed = useTask(async () => {

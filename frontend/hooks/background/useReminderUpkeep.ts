@@ -16,7 +16,10 @@ export function useReminderUpkeep(): void {
   const clock = useAppSelector(selectClock);
   const { permission, areWanted } = useAppSelector((state) => state.reminders);
 
-  useEffect(() => afterPaint(() => dispatch(refreshReminders())), [dispatch, records, settings.reminders, clock]);
+  useEffect(
+    () => afterPaint(() => dispatch(refreshReminders())),
+    [dispatch, records, settings.reminders, clock],
+  );
 
   const needsPermission =
     areWanted && permission === 'undetermined' && !settings.hasAskedForNotifications;

@@ -5,7 +5,8 @@ import {
   useForm,
   type DefaultValues,
   type FieldValues,
-  type Path, type Resolver,
+  type Path,
+  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';

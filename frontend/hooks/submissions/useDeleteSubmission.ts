@@ -15,7 +15,11 @@ export function useDeleteSubmission(): (submission: Submission) => Promise<void>
   async function confirmedEdits(submission: Submission): Promise<Edit[] | undefined> {
     const alone = [deletion('submission', submission.id)];
     if (submission.repeatId === null) {
-      const question = { title: 'Delete this submission?', message: submission.title, action: 'Delete' };
+      const question = {
+        title: 'Delete this submission?',
+        message: submission.title,
+        action: 'Delete',
+      };
       return (await confirm(question)) ? alone : undefined;
     }
     const scope = await askScope({ title: 'Delete which ones?', isDestructive: true });

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import type { Submission } from '@foredue/core/records/submission';
-import { draftOf, draftSchema, needsScope, reviseSubmission, type SubmissionDraft } from '@foredue/core/submissions/draft';
+import {
+  draftOf,
+  draftSchema,
+  needsScope,
+  reviseSubmission,
+  type SubmissionDraft,
+} from '@foredue/core/submissions/draft';
 import { deviceZone } from '@/services/device/clock';
 import { useEditForm, type EditForm } from '../forms/useEditForm';
 import { useRecord } from '../records/useRecord';
@@ -18,7 +24,9 @@ export function useEditSubmission(submission: Submission): EditForm<SubmissionDr
     initial: opened,
     async onSave(saved) {
       const revision = { submission, repeat, opened, saved };
-      const scope = needsScope(revision) ? await askScope({ title: 'Save for which ones?' }) : 'onward';
+      const scope = needsScope(revision)
+        ? await askScope({ title: 'Save for which ones?' })
+        : 'onward';
       return scope !== undefined && save(reviseSubmission(revision, scope, deviceZone));
     },
   });

@@ -34,7 +34,8 @@ export function useMoveOverdue(): MoveOverdue {
   return {
     overdue,
     leftOut,
-    toggle: (id) => setLeftOut(leftOut.includes(id) ? leftOut.filter((other) => other !== id) : [...leftOut, id]),
+    toggle: (id) =>
+      setLeftOut(leftOut.includes(id) ? leftOut.filter((other) => other !== id) : [...leftOut, id]),
     date,
     setDate,
     dateProblem: isDateAhead ? undefined : 'Pick today or a later date',

@@ -1,6 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { createSubmission, draftSchema, EMPTY_DRAFT, type SubmissionDraft } from '@foredue/core/submissions/draft';
+import {
+  createSubmission,
+  draftSchema,
+  EMPTY_DRAFT,
+  type SubmissionDraft,
+} from '@foredue/core/submissions/draft';
 import { dueNextClass } from '@foredue/core/submissions/dueChoices';
 import { selectClock } from '@/store/clock/slice';
 import { useAppSelector } from '@/store/hooks';
@@ -17,9 +22,10 @@ export function useNewSubmission(classId: string | undefined): EditForm<Submissi
   // Fixed for the form's life, so that a second tap on Save cannot make a second submission.
   const [id] = useState(randomUUID);
 
-  return useEditForm({
+  return useEditForm<SubmissionDraft>({
     schema: draftSchema,
     initial: { ...EMPTY_DRAFT, subject, ...dueNextClass(timetable, subject, clock) },
-    onSave: (draft: SubmissionDraft) => save(createSubmission(id, draft, subject ? 'timetable' : 'manual', clock.zone)),
+    onSave: (draft) =>
+      save(createSubmission(id, draft, subject ? 'timetable' : 'manual', clock.zone)),
   });
 }

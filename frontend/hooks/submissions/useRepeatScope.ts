@@ -9,7 +9,11 @@ type AskScope = (question: Omit<Question, 'answers'>) => Promise<'one' | 'onward
 export function useRepeatScope(): AskScope {
   const ask = useAsk();
   return async (question) => {
-    const answer = await ask({ message: 'This submission repeats.', ...question, answers: [ONE, ONWARD] });
+    const answer = await ask({
+      message: 'This submission repeats.',
+      ...question,
+      answers: [ONE, ONWARD],
+    });
     if (answer === undefined) return undefined;
     return answer === ONE ? 'one' : 'onward';
   };

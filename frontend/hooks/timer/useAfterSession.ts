@@ -28,7 +28,12 @@ export function useAfterSession(session: FocusSession): AfterSession {
   return {
     breakMinutes,
     breakEndsAt: studyBreak?.afterSessionId === session.id ? studyBreak.endsAt : undefined,
-    takeBreak: () => dispatch(changeSettings({ studyBreak: { afterSessionId: session.id, endsAt: Date.now() + breakMinutes * MINUTE } })),
+    takeBreak: () =>
+      dispatch(
+        changeSettings({
+          studyBreak: { afterSessionId: session.id, endsAt: Date.now() + breakMinutes * MINUTE },
+        }),
+      ),
     anotherRound: useTask(async () => {
       const id = await dispatch(runFreeSession(session));
       if (id) navigation.navigate('Timer', { id });

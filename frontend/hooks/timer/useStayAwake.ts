@@ -8,7 +8,10 @@ export function useStayAwake(isWanted: boolean): void {
   useEffect(() => {
     if (!isWanted || !isForeground) return undefined;
     // A device that is saving its battery may refuse, and the timer is right regardless.
-    const lock = activateKeepAwakeAsync().then(() => true, () => false);
+    const lock = activateKeepAwakeAsync().then(
+      () => true,
+      () => false,
+    );
     return () => void lock.then((isHeld) => (isHeld ? deactivateKeepAwake() : undefined));
   }, [isWanted, isForeground]);
 }

@@ -1,6 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { classDraftOf, classSchema, deleteClass, newClassDraft, saveClass, type ClassDraft } from '@foredue/core/timetable/classDraft';
+import {
+  classDraftOf,
+  classSchema,
+  deleteClass,
+  newClassDraft,
+  saveClass,
+  type ClassDraft,
+} from '@foredue/core/timetable/classDraft';
 import { occupantOf } from '@foredue/core/timetable/grid';
 import type { Routes } from '@/app/navigation/routes';
 import { useAppSelector } from '@/store/hooks';
@@ -10,7 +17,9 @@ import { useEditForm, type EditForm } from '../forms/useEditForm';
 import { useRecord } from '../records/useRecord';
 import { useSave } from '../records/useSave';
 
-export function useClassForm(params: Routes['EditClass'] = {}): EditForm<ClassDraft> & { remove?: () => Promise<void> } {
+export function useClassForm(
+  params: Routes['EditClass'] = {},
+): EditForm<ClassDraft> & { remove?: () => Promise<void> } {
   const save = useSave();
   const timetable = useAppSelector(selectTimetable);
   const [slot] = useState(useRecord('classSlot', params.id));
@@ -24,7 +33,9 @@ export function useClassForm(params: Routes['EditClass'] = {}): EditForm<ClassDr
       const occupant = occupantOf(timetable, { id, ...draft });
       if (!occupant) return save(saveClass(timetable, id, opened, draft));
       const week = occupant.week ? ` in week ${occupant.week}` : '';
-      editor.form.setError('period', { message: `${occupant.subject} already has this period${week}` });
+      editor.form.setError('period', {
+        message: `${occupant.subject} already has this period${week}`,
+      });
       return false;
     },
   });

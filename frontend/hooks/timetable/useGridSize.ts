@@ -10,7 +10,8 @@ const CELL_PADDING = 0.5;
 const LETTER = 0.43;
 
 // A browser's large text makes the rem larger; a phone's scales the letters alone.
-const rem = Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) : 16;
+const rem =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) : 16;
 
 /** How wide the grid is, and about how many letters fit on a line of one cell. */
 export function useGridSize(dayCount: number): { gridWidth: number; letters: number } {

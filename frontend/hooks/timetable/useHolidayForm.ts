@@ -7,7 +7,9 @@ import { useEditForm, type EditForm } from '../forms/useEditForm';
 import { useRecord } from '../records/useRecord';
 import { useSave } from '../records/useSave';
 
-export function useHolidayForm(holidayId: string | undefined): EditForm<HolidayDraft> & { remove?: () => Promise<void> } {
+export function useHolidayForm(
+  holidayId: string | undefined,
+): EditForm<HolidayDraft> & { remove?: () => Promise<void> } {
   const save = useSave();
   const [opened] = useState(useRecord('holiday', holidayId));
   const [id] = useState(opened?.id ?? randomUUID);
@@ -16,7 +18,8 @@ export function useHolidayForm(holidayId: string | undefined): EditForm<HolidayD
   const editor = useEditForm<HolidayDraft>({
     schema: holidaySchema,
     initial: { name, startsOn, endsOn },
-    onSave: (draft) => save([{ entity: 'holiday', id, fields: changedFields(opened, holidaySchema.cast(draft)) }]),
+    onSave: (draft) =>
+      save([{ entity: 'holiday', id, fields: changedFields(opened, holidaySchema.cast(draft)) }]),
   });
   const remove = async (): Promise<void> => {
     if (await save([deletion('holiday', id)], 'Holiday deleted')) editor.close();

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { object } from 'yup';
 import { changedFields } from '@foredue/core/records/changedFields';
 import { formRule } from '@foredue/core/records/formRule';
-import { TIMETABLE_CONFIG_ID, timetableConfigEntity, type TimetableConfig } from '@foredue/core/records/timetableConfig';
+import {
+  TIMETABLE_CONFIG_ID,
+  timetableConfigEntity,
+  type TimetableConfig,
+} from '@foredue/core/records/timetableConfig';
 import { plural } from '@foredue/core/text/plural';
 import { isCellShown } from '@foredue/core/timetable/grid';
 import { periodProblems } from '@foredue/core/timetable/periods';
@@ -17,7 +21,12 @@ export type SchoolWeek = Pick<TimetableConfig, 'periodsPerDay' | 'periods' | 'sh
 const { fields } = timetableConfigEntity;
 const schema = object({
   periodsPerDay: fields.periodsPerDay,
-  periods: fields.periods.test(formRule<SchoolWeek>('Check the times of the periods', (week) => periodProblems(week).size === 0)),
+  periods: fields.periods.test(
+    formRule<SchoolWeek>(
+      'Check the times of the periods',
+      (week) => periodProblems(week).size === 0,
+    ),
+  ),
   showWeekend: fields.showWeekend,
 });
 
@@ -32,7 +41,9 @@ export function useSchoolWeekForm(): EditForm<SchoolWeek> {
     schema,
     initial: opened,
     async onSave(saved) {
-      const hidden = classes.filter((slot) => !slot.archived && isCellShown(config, slot) && !isCellShown(saved, slot));
+      const hidden = classes.filter(
+        (slot) => !slot.archived && isCellShown(config, slot) && !isCellShown(saved, slot),
+      );
       const question = {
         title: `Hide ${plural(hidden.length, 'class', 'classes')}?`,
         message: 'Nothing is deleted. Classes come back when their period or day does.',
@@ -40,7 +51,13 @@ export function useSchoolWeekForm(): EditForm<SchoolWeek> {
         isDestructive: false,
       };
       if (hidden.length > 0 && !(await confirm(question))) return false;
-      return save([{ entity: 'timetableConfig', id: TIMETABLE_CONFIG_ID, fields: changedFields(opened, saved) }]);
+      return save([
+        {
+          entity: 'timetableConfig',
+          id: TIMETABLE_CONFIG_ID,
+          fields: changedFields(opened, saved),
+        },
+      ]);
     },
   });
 }

@@ -24,10 +24,18 @@ export function useTermForm(): EditForm<Term> & { newTerm: () => Promise<void> }
     schema: termSchema,
     initial: stored,
     followsInitial: true,
-    onSave: (saved) => save([{ entity: 'timetableConfig', id: TIMETABLE_CONFIG_ID, fields: changedFields(stored, saved) }]),
+    onSave: (saved) =>
+      save([
+        {
+          entity: 'timetableConfig',
+          id: TIMETABLE_CONFIG_ID,
+          fields: changedFields(stored, saved),
+        },
+      ]),
   });
   const newTerm = async (): Promise<void> => {
-    if (await confirm(NEW_TERM)) await save(startNewTerm(timetable), 'Timetable cleared for the new term');
+    if (await confirm(NEW_TERM))
+      await save(startNewTerm(timetable), 'Timetable cleared for the new term');
   };
   return { ...editor, newTerm };
 }

@@ -1,6 +1,11 @@
 import { useMemo, useState } from 'react';
 import { weekOn, type Week } from '@foredue/core/timetable/calendar';
-import { currentMonday, nextMondayOf, weekView, type GridDay } from '@foredue/core/timetable/weekView';
+import {
+  currentMonday,
+  nextMondayOf,
+  weekView,
+  type GridDay,
+} from '@foredue/core/timetable/weekView';
 import { deviceZone } from '@/services/device/clock';
 import { selectToday } from '@/store/clock/slice';
 import { useAppSelector } from '@/store/hooks';

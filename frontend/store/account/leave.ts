@@ -17,7 +17,10 @@ export function signOut(mayLose: (unsent: number) => Promise<boolean>): AppThunk
     if (unsent > 0 && !(await mayLose(unsent))) return false;
 
     // Signing out must work offline too. The token is then forgotten here, and expires unused.
-    createApi(http, signedIn.token)({ method: 'POST', url: '/auth/sign-out' }).catch(() => undefined);
+    createApi(
+      http,
+      signedIn.token,
+    )({ method: 'POST', url: '/auth/sign-out' }).catch(() => undefined);
     await dispatch(endSession('erase'));
     return true;
   };
@@ -26,7 +29,8 @@ export function signOut(mayLose: (unsent: number) => Promise<boolean>): AppThunk
 /** The device's copy goes only once the server's has, so a failure leaves everything in place. */
 export function deleteAccount(): AppThunk {
   return async (dispatch, getState) => {
-    if (selectSignedIn(getState())) await dispatch(sessionApi())({ method: 'DELETE', url: '/account' });
+    if (selectSignedIn(getState()))
+      await dispatch(sessionApi())({ method: 'DELETE', url: '/account' });
     await dispatch(endSession('erase'));
   };
 }

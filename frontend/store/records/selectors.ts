@@ -12,7 +12,7 @@ import type { RootState } from '../state';
 
 type Selector<Value> = (state: RootState) => Value;
 
-function liveRecords<E extends EntityName>(entity: E): Selector<RecordOf<E>[]> {
+export function liveRecords<E extends EntityName>(entity: E): Selector<RecordOf<E>[]> {
   return createSelector(
     [(state: RootState): ReadonlyMap<string, RecordOf<E>> => state.records[entity]],
     (byId) => [...byId.values()].filter((record) => !record.deleted),
@@ -47,8 +47,9 @@ export const selectTimetable = createSelector(
 
 const selectDeadlineOrder = createSelector([selectDayClock], ({ zone }) => deadlineOrder(zone));
 
-export const selectOpenSubmissions = createSelector([selectSubmissions, selectDeadlineOrder], (submissions, inOrder) =>
-  inOrder(submissions.filter(({ status }) => status === 'open')),
+export const selectOpenSubmissions = createSelector(
+  [selectSubmissions, selectDeadlineOrder],
+  (submissions, inOrder) => inOrder(submissions.filter(({ status }) => status === 'open')),
 );
 
 export const selectDoneSubmissions = createSelector([selectSubmissions], (submissions) =>

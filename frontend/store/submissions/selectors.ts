@@ -9,9 +9,12 @@ import type { RootState } from '../state';
 const NO_STEPS: Step[] = [];
 
 const selectStepsBySubmission = createSelector([selectSteps], (steps) => {
-  const inOrder = [...steps].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1));
+  const inOrder = [...steps].sort(
+    (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1),
+  );
   const groups = new Map<string, Step[]>();
-  for (const step of inOrder) groups.set(step.submissionId, [...(groups.get(step.submissionId) ?? []), step]);
+  for (const step of inOrder)
+    groups.set(step.submissionId, [...(groups.get(step.submissionId) ?? []), step]);
   return groups;
 });
 
@@ -21,15 +24,23 @@ export function selectStepsOf(state: RootState, submissionId: string): Step[] {
 
 /** The sources whose titles and due dates a link still sets, and would set back if they were changed. */
 export const selectLinkedSources = createSelector(
-  [(state: RootState) => state.records.canvasLink, (state: RootState) => state.records.calendarFeed],
+  [
+    (state: RootState) => state.records.canvasLink,
+    (state: RootState) => state.records.calendarFeed,
+  ],
   (canvasLinks, feeds): Submission['source'][] => {
     if ([...feeds.values()].some((feed) => !feed.deleted)) return ['canvas', 'calendar'];
     return [...canvasLinks.values()].some((link) => !link.deleted) ? ['canvas'] : [];
   },
 );
 
-export const selectMovableOverdue = createSelector([selectOpenSubmissions, selectDayClock, selectLinkedSources], (open, clock, linked) => {
-  const firstOnTime = open.findIndex(({ dueAt }) => dueAt === null || daysLeft(dueAt, clock) >= 0);
-  const overdue = firstOnTime === -1 ? open : open.slice(0, firstOnTime);
-  return overdue.filter(({ source }) => !linked.includes(source));
-});
+export const selectMovableOverdue = createSelector(
+  [selectOpenSubmissions, selectDayClock, selectLinkedSources],
+  (open, clock, linked) => {
+    const firstOnTime = open.findIndex(
+      ({ dueAt }) => dueAt === null || daysLeft(dueAt, clock) >= 0,
+    );
+    const overdue = firstOnTime === -1 ? open : open.slice(0, firstOnTime);
+    return overdue.filter(({ source }) => !linked.includes(source));
+  },
+);

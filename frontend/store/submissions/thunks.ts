@@ -12,14 +12,22 @@ import { sync } from '../sync/thunks';
 export function toggleDone({ id, title, status }: Submission): AppThunk<Promise<boolean>> {
   const isNowDone = status === 'open';
   if (isNowDone) feelSuccess();
-  return save([markDone(id, isNowDone, Date.now())], `${isNowDone ? 'Done' : 'Reopened'}: ${title}`);
+  return save(
+    [markDone(id, isNowDone, Date.now())],
+    `${isNowDone ? 'Done' : 'Reopened'}: ${title}`,
+  );
 }
 
 function repeatEdits(state: RootState): Edit[] {
   const { repeat, submission } = state.records;
   if (repeat.size === 0) return [];
   return settleRepeats(
-    { repeats: [...repeat.values()], submissions: [...submission.values()], steps: selectSteps(state), timetable: selectTimetable(state) },
+    {
+      repeats: [...repeat.values()],
+      submissions: [...submission.values()],
+      steps: selectSteps(state),
+      timetable: selectTimetable(state),
+    },
     deviceClock(),
   );
 }

@@ -9,8 +9,10 @@ import { deleteAccount } from '@/store/account/leave';
 import { selectSignedIn } from '@/store/account/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-const FOR_ACCOUNT = 'Your submissions, sessions and timetable are removed from your account and from every device. What is in Canvas and Google stays as it is.';
-const FOR_TRIAL = 'Your submissions, sessions and timetable are removed from this device, which has the only copy.';
+const FOR_ACCOUNT =
+  'Your submissions, sessions and timetable are removed from your account and from every device. What is in Canvas and Google stays as it is.';
+const FOR_TRIAL =
+  'Your submissions, sessions and timetable are removed from this device, which has the only copy.';
 
 export default function DeleteAccountScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -20,7 +22,15 @@ export default function DeleteAccountScreen(): ReactNode {
   return (
     <Screen
       title="Delete my account and data"
-      footer={<Button kind="destructive" label="Delete everything" disabled={typed.trim() !== 'DELETE'} busy={removal.isBusy} onPress={removal.run} />}
+      footer={
+        <Button
+          kind="destructive"
+          label="Delete everything"
+          disabled={typed.trim() !== 'DELETE'}
+          busy={removal.isBusy}
+          onPress={removal.run}
+        />
+      }
     >
       <Card>
         <Text variant="strong" tone="danger">
@@ -28,7 +38,13 @@ export default function DeleteAccountScreen(): ReactNode {
         </Text>
         <Text>{isSignedIn ? FOR_ACCOUNT : FOR_TRIAL}</Text>
       </Card>
-      <TextField label="Type DELETE to confirm" autoCapitalize="characters" autoCorrect={false} value={typed} onChangeText={setTyped} />
+      <TextField
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
     </Screen>
   );
 }

@@ -4,5 +4,9 @@ import { InboxStep } from '@/components/account/InboxStep';
 
 export default function EmailSignInScreen(): ReactNode {
   const [sentTo, setSentTo] = useState<string>();
-  return sentTo ? <InboxStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} /> : <AddressStep onSent={setSentTo} />;
+  return sentTo ? (
+    <InboxStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
+  ) : (
+    <AddressStep onSent={setSentTo} />
+  );
 }

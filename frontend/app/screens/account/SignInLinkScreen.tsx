@@ -13,7 +13,14 @@ export default function SignInLinkScreen({ navigation }: ScreenProps<'SignInLink
   if ('problem' in outcome) {
     const canAskAgain = navigation.getState().routeNames.includes('EmailSignIn');
     return (
-      <Screen title="Sign in" footer={canAskAgain && <Button label="Send a new link" onPress={() => navigation.replace('EmailSignIn')} />}>
+      <Screen
+        title="Sign in"
+        footer={
+          canAskAgain && (
+            <Button label="Send a new link" onPress={() => navigation.replace('EmailSignIn')} />
+          )
+        }
+      >
         <EmptyState icon="time-outline" title={outcome.problem} />
       </Screen>
     );
@@ -21,13 +28,24 @@ export default function SignInLinkScreen({ navigation }: ScreenProps<'SignInLink
 
   const actions = (
     <>
-      {appUrl !== undefined && <Button label="Open the Foredue app" onPress={() => location.assign(appUrl)} />}
-      <Button kind={appUrl ? 'secondary' : 'primary'} label={appUrl ? 'Continue in this browser' : 'Continue'} busy={proceed.isBusy} onPress={proceed.run} />
+      {appUrl !== undefined && (
+        <Button label="Open the Foredue app" onPress={() => location.assign(appUrl)} />
+      )}
+      <Button
+        kind={appUrl ? 'secondary' : 'primary'}
+        label={appUrl ? 'Continue in this browser' : 'Continue'}
+        busy={proceed.isBusy}
+        onPress={proceed.run}
+      />
     </>
   );
   return (
     <Screen title="Sign in" footer={actions}>
-      <EmptyState icon="person-circle-outline" title={outcome.email} detail="Continue only if this is your address." />
+      <EmptyState
+        icon="person-circle-outline"
+        title={outcome.email}
+        detail="Continue only if this is your address."
+      />
     </Screen>
   );
 }

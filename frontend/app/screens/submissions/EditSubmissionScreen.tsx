@@ -15,8 +15,12 @@ function EditSubmission({ submission }: { submission: Submission }): ReactNode {
   const owner = submission.source === 'canvas' ? 'Canvas' : 'Your school calendar';
   return (
     <FormScreen title="Edit submission" editor={editor}>
-      <Hint tone="warning">{submission.deleted && 'This has been deleted. Saving brings it back.'}</Hint>
-      <Hint>{isLinked && `${owner} owns the title and due date. The rest is yours to change.`}</Hint>
+      <Hint tone="warning">
+        {submission.deleted && 'This has been deleted. Saving brings it back.'}
+      </Hint>
+      <Hint>
+        {isLinked && `${owner} owns the title and due date. The rest is yours to change.`}
+      </Hint>
       <SubmissionFields {...editor} isLinked={isLinked} />
     </FormScreen>
   );

@@ -14,7 +14,11 @@ export default function HomeScreen(): ReactNode {
   const searchButton = list.search ? (
     <IconButton icon="close" name="Close search" onPress={() => list.setSearch(null)} />
   ) : (
-    <IconButton icon="search" name="Search and filter" onPress={() => list.setSearch({ query: '', subject: null })} />
+    <IconButton
+      icon="search"
+      name="Search and filter"
+      onPress={() => list.setSearch({ query: '', subject: null })}
+    />
   );
   return (
     <TabScreen title="Home" subtitle={formatLongDate(today)} actions={searchButton} scrolls={false}>

@@ -9,7 +9,17 @@ export default function MoveOverdueScreen(): ReactNode {
   const choices = useMoveOverdue();
   const { count, move } = choices;
   return (
-    <Screen title="Move overdue work" scrolls={false} footer={<Button label={`Move ${plural(count, 'submission')}`} disabled={count === 0} onPress={move} />}>
+    <Screen
+      title="Move overdue work"
+      scrolls={false}
+      footer={
+        <Button
+          label={`Move ${plural(count, 'submission')}`}
+          disabled={count === 0}
+          onPress={move}
+        />
+      }
+    >
       <OverdueChoices {...choices} />
     </Screen>
   );

@@ -9,7 +9,11 @@ import { useClassForm } from '@/hooks/timetable/useClassForm';
 export default function EditClassScreen({ route }: ScreenProps<'EditClass'>): ReactNode {
   const { remove, ...editor } = useClassForm(route.params);
   return (
-    <FormScreen title={remove ? 'Edit class' : 'New class'} editor={editor} actions={remove && <IconButton icon="trash-outline" name="Delete class" onPress={remove} />}>
+    <FormScreen
+      title={remove ? 'Edit class' : 'New class'}
+      editor={editor}
+      actions={remove && <IconButton icon="trash-outline" name="Delete class" onPress={remove} />}
+    >
       <ClassSubjectFields {...editor} />
       <ClassPlaceFields {...editor} />
     </FormScreen>

@@ -11,8 +11,18 @@ export default function EditHolidayScreen({ route }: ScreenProps<'EditHoliday'>)
   const { remove, ...editor } = useHolidayForm(route.params?.id);
   const { control } = editor.form;
   return (
-    <FormScreen title={remove ? 'Edit holiday' : 'New holiday'} editor={editor} actions={remove && <IconButton icon="trash-outline" name="Delete holiday" onPress={remove} />}>
-      <FormText control={control} name="name" label="Name" placeholder="Half term" autoFocus={!remove} />
+    <FormScreen
+      title={remove ? 'Edit holiday' : 'New holiday'}
+      editor={editor}
+      actions={remove && <IconButton icon="trash-outline" name="Delete holiday" onPress={remove} />}
+    >
+      <FormText
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Half term"
+        autoFocus={!remove}
+      />
       <FieldPair>
         <FormPicker control={control} name="startsOn" mode="date" label="First day" />
         <FormPicker control={control} name="endsOn" mode="date" label="Last day" />

@@ -15,7 +15,13 @@ export default function TimetableScreen(): ReactNode {
       scrolls={false}
       title="Timetable"
       subtitle={spanOf(shown.days)}
-      actions={<IconButton icon="options-outline" name="Timetable settings" onPress={() => navigation.navigate('TimetableSettings')} />}
+      actions={
+        <IconButton
+          icon="options-outline"
+          name="Timetable settings"
+          onPress={() => navigation.navigate('TimetableSettings')}
+        />
+      }
     >
       <WeekNotes {...shown} />
       <WeekGrid days={shown.days} week={shown.week} />
