@@ -50,12 +50,14 @@ function bookingOf(session: FocusSession, { now, zone }: Clock): SessionBooking 
 export function bookingsOf({ sessions, submissions }: Workload, clock: Clock): SessionBooking[] {
   // Comparing text spares parsing years of history. Two days cover any zone's offset.
   const lately = addDays(todayOf(clock), -2);
+  const isRecent = ({ startedAt, startAt }: FocusSession): boolean =>
+    (startedAt ?? startAt) >= lately;
   const takesTime = (session: FocusSession): boolean =>
     sessionStatus(session, clock.now) === 'planned'
       ? isOnPlan(session, submissions)
-      : isUnderway(session) || focusedMinutes(session, clock.now) > 0;
+      : focusedMinutes(session, clock.now) > 0;
   return sessions
-    .filter((session) => (session.startedAt ?? session.startAt) >= lately && takesTime(session))
+    .filter((session) => isUnderway(session) || (isRecent(session) && takesTime(session)))
     .map((session) => bookingOf(session, clock))
     .sort((a, b) => a.start - b.start || (a.session.id < b.session.id ? -1 : 1));
 }

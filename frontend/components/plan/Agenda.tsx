@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useFirstFew } from '@/hooks/plan/useFirstFew';
 import { useWhileInView } from '@/hooks/plan/useWhileInView';
 import { selectAgenda } from '@/store/plan/selectors';
 import { Button } from '../ui/Button';
@@ -7,33 +8,35 @@ import { Section } from '../ui/Section';
 import { AgendaRow } from './AgendaRow';
 import { SessionsByDay } from './SessionsByDay';
 
-/** More than a full week holds. */
-const SESSIONS_AT_A_TIME = 40;
-
 export function Agenda(): ReactNode {
-  const { missed = [], upcoming = [] } = useWhileInView(selectAgenda) ?? {};
-  const [shown, setShown] = useState(SESSIONS_AT_A_TIME);
+  const agenda = useWhileInView(selectAgenda);
+  const missed = useFirstFew([...(agenda?.missed ?? [])].reverse(), 2);
+  const upcoming = useFirstFew(agenda?.upcoming ?? [], 30);
   return (
     <>
-      {missed.length > 0 && (
+      {missed.shown.length > 0 && (
         <Section title="Missed">
-          {missed.map((session) => (
+          {missed.shown.map((session) => (
             <AgendaRow key={session.id} session={session} />
           ))}
+          {missed.hiddenCount > 0 && (
+            <Button
+              compact
+              kind="plain"
+              label={`${missed.hiddenCount} more missed`}
+              onPress={missed.showMore}
+            />
+          )}
         </Section>
       )}
       <SessionsByDay
-        sessions={upcoming.slice(0, shown)}
+        sessions={upcoming.shown}
         renderRow={(session) => <AgendaRow key={session.id} session={session} under="day" />}
       />
-      {upcoming.length > shown && (
-        <Button
-          kind="plain"
-          label="Show later sessions"
-          onPress={() => setShown(shown + SESSIONS_AT_A_TIME)}
-        />
+      {upcoming.hiddenCount > 0 && (
+        <Button kind="plain" label="Show later sessions" onPress={upcoming.showMore} />
       )}
-      {upcoming.length === 0 && (
+      {agenda?.upcoming.length === 0 && (
         <EmptyState
           icon="calendar-outline"
           title="Nothing planned"

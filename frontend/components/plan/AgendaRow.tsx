@@ -30,7 +30,7 @@ export function AgendaRow({ session, under }: Props): ReactNode {
     <SessionRow
       session={session}
       under={under}
-      note={isMissed && under === 'submission' ? 'Missed' : undefined}
+      note={isMissed && under === 'submission' && 'Missed'}
       onMove={move}
       action={(name) => (
         <Button

@@ -27,7 +27,7 @@ export function DayColumn({ day, scale, isToday, isOpen, onPress }: Props): Reac
   const heightOf = (minutes: number): number => (minutes / scale) * BAR_HEIGHT;
   return (
     <Touchable
-      aria-label={`${formatLongDate(date)}: ${loadText([day])}`}
+      aria-label={`${formatLongDate(date)}: ${loadText([day])} · ${due.length} due`}
       aria-expanded={isOpen}
       onPress={onPress}
       className={`flex-1 items-center rounded-2xl py-2 ${isOpen ? 'bg-card' : ''}`}

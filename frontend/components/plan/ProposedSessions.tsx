@@ -3,11 +3,10 @@ import { describeChanges } from '@foredue/core/planner/planChanges';
 import type { PlanPreview } from '@/hooks/plan/usePlanPreview';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { LeftOut } from './LeftOut';
 import { MoveSheet } from './MoveSheet';
-import { SessionRow } from './SessionRow';
+import { ProposedRow } from './ProposedRow';
 import { SessionsByDay } from './SessionsByDay';
 
 function whyEmpty({ plan, isEdited }: PlanPreview): string {
@@ -25,22 +24,7 @@ export function ProposedSessions({ preview }: { preview: PlanPreview }): ReactNo
       <LeftOut plan={plan} />
       <SessionsByDay
         sessions={plan.added}
-        renderRow={(session, at) => (
-          <SessionRow
-            key={at}
-            session={session}
-            under="day"
-            onMove={() => preview.beginMove(session)}
-            action={(name) => (
-              <IconButton
-                kind="plain"
-                icon="close"
-                name={`Drop ${name}`}
-                onPress={() => preview.drop(session)}
-              />
-            )}
-          />
-        )}
+        renderRow={(session, at) => <ProposedRow key={at} session={session} preview={preview} />}
       />
       {changes === '' && (
         <EmptyState icon="calendar-outline" title="Nothing to add" detail={whyEmpty(preview)} />

@@ -15,7 +15,7 @@ export interface SessionRowProps {
   session: ProposedSession;
   /** What the heading above already says, and so the row leaves out. */
   under?: 'day' | 'submission';
-  note?: string;
+  note?: string | false | null;
   onMove: () => void;
   /** The control at the row's end, given a name that tells this session from the others. */
   action: (name: string) => ReactNode;

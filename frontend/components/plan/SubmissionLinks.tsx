@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useFirstFew } from '@/hooks/plan/useFirstFew';
 import { useRecord } from '@/hooks/records/useRecord';
 import { Button } from '../ui/Button';
 import { LinkRow, type RowProps } from '../ui/Row';
@@ -8,9 +9,6 @@ import { RowGroup } from '../ui/RowGroup';
 export interface SubmissionLink extends Pick<RowProps, 'icon' | 'detail' | 'tone'> {
   submissionId: string;
 }
-
-const SHOWN_AT_FIRST = 3;
-const SHOWN_AT_A_TIME = 20;
 
 function Link({ submissionId: id, ...row }: SubmissionLink): ReactNode {
   const navigation = useNavigation();
@@ -27,20 +25,15 @@ function Link({ submissionId: id, ...row }: SubmissionLink): ReactNode {
 
 /** A short list of submissions that does not push the sessions off the screen. */
 export function SubmissionLinks({ links }: { links: readonly SubmissionLink[] }): ReactNode {
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const { shown, hiddenCount, showMore } = useFirstFew(links, 3);
   if (links.length === 0) return null;
   return (
     <RowGroup>
-      {links.slice(0, shown).map((link) => (
+      {shown.map((link) => (
         <Link key={link.submissionId} {...link} />
       ))}
-      {links.length > shown && (
-        <Button
-          compact
-          kind="plain"
-          label={`${links.length - shown} more`}
-          onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
-        />
+      {hiddenCount > 0 && (
+        <Button compact kind="plain" label={`${hiddenCount} more`} onPress={showMore} />
       )}
     </RowGroup>
   );

@@ -2,15 +2,8 @@ import type { Effort } from '@foredue/core/planner/effort';
 import type { Outlook } from '@foredue/core/planner/outlook';
 import type { Remedy } from '@foredue/core/planner/remedies';
 import { formatMinutes } from '@foredue/core/text/duration';
-import { daysBetween, weekdayOf, type PlainDate } from '@foredue/core/time/plainDate';
-import { formatDayAndMonth, formatWeekday } from '@/services/device/dateFormats';
-
-/** A day as it reads inside a sentence. A weekday's name is clear only within a week. */
-function dayName(date: PlainDate, today: PlainDate): string {
-  const days = daysBetween(today, date);
-  if (days >= 7) return formatDayAndMonth(date);
-  return ['today', 'tomorrow'][days] ?? formatWeekday(weekdayOf(date));
-}
+import type { PlainDate } from '@foredue/core/time/plainDate';
+import { dayName } from './dayName';
 
 export function isAlarm(outlook: Outlook | undefined): boolean {
   return outlook?.kind === 'short' && outlook.isCertain;

@@ -31,9 +31,9 @@ export default function PlanScreen(): ReactNode {
           />
         </>
       }
-      footer={<Button label="Plan my week" onPress={() => navigation.navigate('PlanPreview')} />}
     >
       <WeekStrip />
+      <Button label="Plan my week" onPress={() => navigation.navigate('PlanPreview')} />
       <MendOffer />
       <Agenda />
     </TabScreen>

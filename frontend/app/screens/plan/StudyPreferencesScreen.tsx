@@ -24,7 +24,7 @@ export default function StudyPreferencesScreen(): ReactNode {
       />
       <Section title="Study hours">
         <Hint>Foredue plans only within these hours, and around your classes.</Hint>
-        <StudyHoursFields control={form.control} />
+        <StudyHoursFields form={form} />
       </Section>
     </Screen>
   );
