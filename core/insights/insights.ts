@@ -31,6 +31,12 @@ export interface Insights {
   estimates: EstimateCheck[];
 }
 
+function targetFor(days: number, weeklyMinutes: number): number {
+  if (days === 7) return weeklyMinutes;
+  const hours = Math.round((weeklyMinutes * days) / 7 / 60);
+  return hours * 60;
+}
+
 export function insightsFor(range: DateRange, records: InsightRecords, clock: Clock): Insights {
   const { sessions, submissions, weeklyGoalMinutes } = records;
   const focusIn = (dates: DateRange): FocusedTime =>
@@ -40,7 +46,7 @@ export function insightsFor(range: DateRange, records: InsightRecords, clock: Cl
   const finished = finishedIn(range, submissions.values(), clock.zone);
   return {
     focus,
-    goal: { minutes, target: Math.round((weeklyGoalMinutes * days.length) / 7) },
+    goal: { minutes, target: targetFor(days.length, weeklyGoalMinutes) },
     punctuality: punctualityOf(finished, clock.zone),
     estimates: checkEstimates(finished, sessions, clock.now),
   };

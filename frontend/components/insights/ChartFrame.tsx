@@ -20,7 +20,7 @@ export function ChartFrame({ description, className, children }: Props): ReactNo
       className={className}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      <View aria-hidden className="absolute inset-0">
+      <View aria-hidden className="absolute inset-0 items-center justify-center">
         {width > 0 && children(width, height)}
       </View>
     </View>

@@ -7,7 +7,7 @@ import { useSubjectColors } from '@/hooks/records/useSubjectColors';
 import { Text } from '../ui/Text';
 import { Bar, BarRow } from './BarRow';
 import { InsightCard } from './InsightCard';
-import { subjectLabel } from './wording';
+import { subjectLabel, unbrokenMinutes } from './wording';
 
 const TITLE = 'Estimate and actual';
 const MARK = 'h-4 w-0.5 rounded-full bg-ink';
@@ -33,7 +33,7 @@ export function EstimatesCard({ checks }: { checks: readonly EstimateCheck[] }):
   return (
     <InsightCard
       title={TITLE}
-      summary={`You expected ${formatMinutes(total.estimated)}, and it took ${formatMinutes(total.actual)}.`}
+      summary={`You expected ${unbrokenMinutes(total.estimated)}, and it took ${unbrokenMinutes(total.actual)}.`}
     >
       <View role="list" className="gap-3">
         {checks.map((check) => (

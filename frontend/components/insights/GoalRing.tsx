@@ -8,7 +8,9 @@ import { Text } from '../ui/Text';
 import { ChartFrame } from './ChartFrame';
 import { formatShare } from './wording';
 
-const STROKE = 7;
+const STROKE = 6;
+// chart-kit always lays a ring out in at least this height, however small the ring is.
+const MIN_CHART_HEIGHT = 120;
 
 export function GoalRing({ minutes, target }: GoalProgress): ReactNode {
   const { colors } = useTheme();
@@ -19,10 +21,7 @@ export function GoalRing({ minutes, target }: GoalProgress): ReactNode {
         <>
           <ProgressRing
             value={Math.min(1, minutes / target)}
-            width={size}
-            height={size}
-            radius={(size - STROKE) / 2}
-            strokeWidth={STROKE}
+            width={size} height={Math.max(size, MIN_CHART_HEIGHT)} radius={(size - STROKE) / 2} strokeWidth={STROKE}
             color={minutes >= target ? colors.success : colors.accent}
             backgroundRingColor={colors.raised}
             theme={chartTheme(colors)}

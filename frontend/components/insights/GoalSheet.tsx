@@ -10,7 +10,7 @@ import { Sheet } from '../ui/Sheet';
 import { StepperRow } from '../ui/StepperRow';
 import { Text } from '../ui/Text';
 
-const GOAL_MINUTES = { min: 30, max: 6000, step: 30 };
+const GOAL_MINUTES = { min: 60, max: 6000, step: 60 };
 
 export function GoalSheet({ onClose }: { onClose: () => void }): ReactNode {
   const save = useSave();

@@ -9,6 +9,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { Text } from '../ui/Text';
 import { GoalRing } from './GoalRing';
 import { GoalSheet } from './GoalSheet';
+import { unbrokenMinutes } from './wording';
 
 interface Props {
   focus: FocusedTime;
@@ -16,10 +17,12 @@ interface Props {
   unit: RangeUnit;
 }
 
+const UNIT = /( [a-z]+)/;
+
 function Figure({ value, caption }: { value: string; caption: string }): ReactNode {
   return (
     <View accessible role="group" aria-label={`${caption}: ${value}`} className="items-center">
-      <Text variant="figure">{value}</Text>
+      <Text variant="figure">{value.split(UNIT).map((part) => UNIT.test(part) ? <Text key={part} variant="label">{part}</Text> : part)}</Text>
       <Text variant="small" tone="quiet">
         {caption}
       </Text>
@@ -28,8 +31,8 @@ function Figure({ value, caption }: { value: string; caption: string }): ReactNo
 }
 
 function describeGoal({ minutes, target }: GoalProgress, unit: RangeUnit): string {
-  const goal = `the ${unit === 'month' ? 'month' : 'week'}’s ${formatMinutes(target)}`;
-  return minutes >= target ? `You reached ${goal}` : `${formatMinutes(minutes)} of ${goal}`;
+  const goal = `the ${unit === 'month' ? 'month' : 'week'}’s ${unbrokenMinutes(target)}`;
+  return minutes >= target ? `You reached ${goal}` : `${unbrokenMinutes(minutes)} of ${goal}`;
 }
 
 export function HeadlineFigures({ focus, goal, unit }: Props): ReactNode {
@@ -37,7 +40,7 @@ export function HeadlineFigures({ focus, goal, unit }: Props): ReactNode {
   const sessions = focus.entries.length;
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-around gap-3">
+      <View className="flex-row flex-wrap items-center justify-around gap-2">
         <Figure value={formatMinutes(focus.minutes)} caption="Focused" />
         <Figure value={String(sessions)} caption={sessions === 1 ? 'Session' : 'Sessions'} />
         <GoalRing {...goal} />

@@ -35,7 +35,7 @@ export function RangePicker({ range, today, show }: RangeChoice): ReactNode {
         value={unit}
         onChange={(next) => show(isLatest ? today : to, next)}
       />
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center">
         <IconButton
           icon="chevron-back"
           name={`Previous ${unit}`}

@@ -10,7 +10,7 @@ import { Dot } from '../ui/Dot';
 import { Text } from '../ui/Text';
 import { ChartFrame } from './ChartFrame';
 import { InsightCard } from './InsightCard';
-import { formatShare, subjectLabel } from './wording';
+import { formatShare, subjectLabel, unbrokenMinutes } from './wording';
 
 export function SubjectsCard({ focus }: { focus: FocusedTime }): ReactNode {
   const { colors } = useTheme();
@@ -23,7 +23,7 @@ export function SubjectsCard({ focus }: { focus: FocusedTime }): ReactNode {
   }));
 
   return (
-    <InsightCard title="By subject" summary={`Where your ${formatMinutes(focus.minutes)} went.`}>
+    <InsightCard title="By subject" summary={`Where your ${unbrokenMinutes(focus.minutes)} went.`}>
       <View className="flex-row flex-wrap items-center justify-center gap-x-8 gap-y-3">
         <ChartFrame
           description={slices.map(({ label, share }) => `${label} ${share}`).join(', ')}

@@ -12,19 +12,23 @@ import { describeDay, formatWeekdayInitial } from './wording';
 const SEGMENT_GAP = 2;
 const WIDTH_FOR_DAY_NAMES = 320;
 
+/** The axis steps in round numbers of its unit, and "150 min" is not a round time. */
+function axisFor(mostMinutes: number): { unit: string; minutesEach: number; top: number } {
+  return mostMinutes > 60
+    ? { unit: 'h', minutesEach: 60, top: Math.ceil(mostMinutes / 30) / 2 }
+    : { unit: 'min', minutesEach: 1, top: 60 };
+}
+
 export function WeekBars({ focus: { days, subjects } }: { focus: FocusedTime }): ReactNode {
   const { colors } = useTheme();
   const colorOf = useSubjectColors();
-  // The axis steps in round numbers of its unit, and "150 min" is not a round time.
-  const unit = days.some(({ minutes }) => minutes > 90)
-    ? { name: 'h', minutes: 60 }
-    : { name: 'min', minutes: 1 };
+  const axis = axisFor(Math.max(...days.map(({ minutes }) => minutes)));
 
   const series = subjects.map(({ subject }, at) => ({ yKey: String(at), color: colorOf(subject) }));
   const rows = days.map(({ date }, day): Record<string, string | number> => ({
     date,
     ...Object.fromEntries(
-      subjects.map((subject, at) => [at, (subject.days[day]?.minutes ?? 0) / unit.minutes]),
+      subjects.map((subject, at) => [at, (subject.days[day]?.minutes ?? 0) / axis.minutesEach]),
     ),
   }));
 
@@ -40,7 +44,8 @@ export function WeekBars({ focus: { days, subjects } }: { focus: FocusedTime }):
           height={height}
           theme={chartTheme(colors)}
           legend={false}
-          yTickCount={4}
+          yDomain={[0, axis.top]}
+yTickCount={3}
           barWidthRatio={0.62}
           labelStrategy="show"
           formatXLabel={(date, day) =>
@@ -48,7 +53,7 @@ export function WeekBars({ focus: { days, subjects } }: { focus: FocusedTime }):
               ? formatWeekdayInitial(String(date))
               : formatWeekday(day + 1, 'short')
           }
-          formatYLabel={(value) => (value === 0 ? '0' : `${value} ${unit.name}`)}
+          formatYLabel={(value) => (value === 0 ? '0' : `${value} ${axis.unit}`)}
           renderBar={({ bar, fill, radius }) =>
             bar.value > 0 && (
               <Rect

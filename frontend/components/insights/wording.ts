@@ -5,6 +5,11 @@ import { dateFormat, formatDate, formatLongDate } from '@/services/device/dateFo
 
 export const formatWeekdayInitial = dateFormat({ weekday: 'narrow' });
 
+/** For sentences, in which a line must not break inside "1 h 30 min". */
+export function unbrokenMinutes(minutes: number): string {
+  return formatMinutes(minutes).replaceAll(' ', '\u00A0');
+}
+
 export function subjectLabel(subject: string | null): string {
   return subject ?? 'No subject';
 }
@@ -22,7 +27,7 @@ export function describeDay({ date, minutes }: DayTotal): string {
 export function summariseDays(days: readonly DayTotal[]): string {
   const count = days.filter(({ minutes }) => minutes > 0).length;
   const best = days.reduce((most, day) => (day.minutes > most.minutes ? day : most));
-  const onBest = `${formatMinutes(best.minutes)} on ${formatDate(best.date)}`;
+  const onBest = `${unbrokenMinutes(best.minutes)} on ${formatDate(best.date)}`;
   return count === 1
     ? `You focused for ${onBest}.`
     : `You focused on ${plural(count, 'day')}. The most was ${onBest}.`;

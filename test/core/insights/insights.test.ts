@@ -79,7 +79,7 @@ test('a subject gathers its spellings and its deleted work, and free sessions st
 test('a day shows its week’s goal, and a month the goal for its length', () => {
   const sessions = [focused(at('04 16:00'), 60), focused(at('11 16:00'), 45)];
   expect(insights({ sessions, unit: 'day' }).goal).toEqual({ minutes: 45, target: 350 });
-  expect(insights({ sessions, unit: 'month' }).goal).toEqual({ minutes: 105, target: 1550 });
+  expect(insights({ sessions, unit: 'month' }).goal).toEqual({ minutes: 105, target: 1560 });
 });
 
 test('work is on time until its deadline, which without a time is the end of the day', () => {
