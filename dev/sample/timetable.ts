@@ -1,17 +1,17 @@
 import { derivedId } from '@foredue/core/records/ids';
 import type { Edit } from '@foredue/core/sync/edit';
 import { addDays, mondayOf, type PlainDate } from '@foredue/core/time/plainDate';
-import { SUBJECT_COLORS } from '@/theme/subjectColors';
 
+// The palette's colours, written out because Playwright cannot import the app's modules.
 const SUBJECTS = {
-  English: { room: 'E4', teacherLabel: 'Ms Okafor' },
-  Biology: { room: 'Lab 1', teacherLabel: 'Dr Lindqvist' },
-  History: { room: 'H2', teacherLabel: 'Mr Brennan' },
-  French: { room: 'L3', teacherLabel: 'Mme Girard' },
-  Maths: { room: 'M7', teacherLabel: 'Mr Rahman' },
-  Chemistry: { room: 'Lab 3', teacherLabel: 'Mrs Chen' },
-  Physics: { room: 'Lab 5', teacherLabel: 'Mr Novak' },
-  Art: { room: 'Studio', teacherLabel: 'Miss Alvarez' },
+  English: { color: '#F46D75', room: 'E4', teacherLabel: 'Ms Okafor' },
+  Biology: { color: '#2EC4B6', room: 'Lab 1', teacherLabel: 'Dr Lindqvist' },
+  History: { color: '#F3C44B', room: 'H2', teacherLabel: 'Mr Brennan' },
+  French: { color: '#B59AF2', room: 'L3', teacherLabel: 'Mme Girard' },
+  Maths: { color: '#4F9DDE', room: 'M7', teacherLabel: 'Mr Rahman' },
+  Chemistry: { color: '#F5934B', room: 'Lab 3', teacherLabel: 'Mrs Chen' },
+  Physics: { color: '#63C56B', room: 'Lab 5', teacherLabel: 'Mr Novak' },
+  Art: { color: '#EE86C3', room: 'Studio', teacherLabel: 'Miss Alvarez' },
 };
 
 export type Subject = keyof typeof SUBJECTS;
@@ -32,7 +32,6 @@ export function sampleTimetable(today: PlainDate): Edit[] {
       fields: {
         subject,
         ...SUBJECTS[subject],
-        color: SUBJECT_COLORS[Object.keys(SUBJECTS).indexOf(subject)],
         weekday: day + 1,
         period: at + 1,
       },

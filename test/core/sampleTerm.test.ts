@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { missingFields } from '@foredue/core/records/defaults';
 import { readPayload } from '@foredue/core/sync/readChange';
 import { TIME_ZERO } from '@foredue/core/time/instant';
+import { SUBJECT_COLORS } from '@/theme/subjectColors';
 import { sampleTerm } from '../../dev/sample/sampleTerm';
 import { clockAt } from '../fixtures/clock';
 
@@ -14,6 +15,7 @@ test.each(['2027-01-11 00:05', '2027-01-15 23:55', '2027-03-14 12:00'])(
       expect(readPayload(entity, { ...fields, updatedAt: TIME_ZERO })).toMatchObject(fields);
       if (!created.has(id)) expect(missingFields(entity, fields)).toEqual([]);
       created.add(id);
+      if (entity === 'classSlot') expect(SUBJECT_COLORS).toContain(fields.color);
       if (entity === 'focusSession') {
         expect(Date.parse(fields.startAt) > clock.now).toBe(fields.state === 'planned');
       }
