@@ -21,7 +21,10 @@ export function GoalRing({ minutes, target }: GoalProgress): ReactNode {
         <>
           <ProgressRing
             value={Math.min(1, minutes / target)}
-            width={size} height={Math.max(size, MIN_CHART_HEIGHT)} radius={(size - STROKE) / 2} strokeWidth={STROKE}
+            width={size}
+            height={Math.max(size, MIN_CHART_HEIGHT)}
+            radius={(size - STROKE) / 2}
+            strokeWidth={STROKE}
             color={minutes >= target ? colors.success : colors.accent}
             backgroundRingColor={colors.raised}
             theme={chartTheme(colors)}

@@ -22,7 +22,17 @@ const UNIT = /( [a-z]+)/;
 function Figure({ value, caption }: { value: string; caption: string }): ReactNode {
   return (
     <View accessible role="group" aria-label={`${caption}: ${value}`} className="items-center">
-      <Text variant="figure">{value.split(UNIT).map((part) => UNIT.test(part) ? <Text key={part} variant="label">{part}</Text> : part)}</Text>
+      <Text variant="figure">
+        {value.split(UNIT).map((part) =>
+          UNIT.test(part) ? (
+            <Text key={part} variant="label">
+              {part}
+            </Text>
+          ) : (
+            part
+          ),
+        )}
+      </Text>
       <Text variant="small" tone="quiet">
         {caption}
       </Text>

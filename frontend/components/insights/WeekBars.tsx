@@ -45,7 +45,7 @@ export function WeekBars({ focus: { days, subjects } }: { focus: FocusedTime }):
           theme={chartTheme(colors)}
           legend={false}
           yDomain={[0, axis.top]}
-yTickCount={3}
+          yTickCount={3}
           barWidthRatio={0.62}
           labelStrategy="show"
           formatXLabel={(date, day) =>
