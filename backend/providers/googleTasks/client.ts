@@ -44,7 +44,10 @@ export function tasksAccount(baseURL: string, accessToken: string): TasksAccount
       const { data } = await axios<unknown>({
         ...request,
         baseURL,
-        headers: { Authorization: `Bearer ${accessToken}` },
+        headers: {
+          Authorization: `Bearer ${accessToken}`,
+          'Content-Type': 'data' in request && 'application/json',
+        },
         maxRedirects: 0,
         signal: AbortSignal.timeout(PROVIDER_TIMEOUT),
       });

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { describeTally } from '@foredue/core/googleTasks/tally';
 import { plural } from '@foredue/core/text/plural';
 import { toInstant } from '@foredue/core/time/instant';
@@ -14,6 +15,15 @@ import { pushRound, type Push } from './round';
 const PUSH_INTERVAL = 6 * HOUR;
 /** Trouble that passes sooner than this is not worth the student's attention. */
 const PATIENCE = 10 * MINUTE;
+
+/** The push before is usually just ending. If it is not, waiting here would tie up a worker. */
+async function claimSoon(claim: Queryable, userId: string): Promise<boolean> {
+  for (let tries = 0; tries < 5; tries++) {
+    if (await claimPush(claim, userId)) return true;
+    await setTimeout(50);
+  }
+  return false;
+}
 
 async function readPush(claim: Queryable, userId: string, now: number): Promise<Push | null> {
   const account = await findAccount(claim, userId);
@@ -99,7 +109,7 @@ async function fail(
 export function pushToGoogle(context: Context, userId: string): Promise<void> {
   const { db, now } = context;
   return inTransaction(db, async (claim) => {
-    if (!(await claimPush(claim, userId))) return queuePush(claim, userId, SECOND);
+    if (!(await claimSoon(claim, userId))) return queuePush(claim, userId, SECOND);
 
     const push = await readPush(claim, userId, now());
     if (!push) return updateGrant(db, userId, { nextPushAt: null });

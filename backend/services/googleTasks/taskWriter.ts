@@ -67,8 +67,9 @@ export class TaskWriter {
     const alike = recent
       .filter((task) => taskFingerprint(task) === fingerprint)
       .map(({ id }) => id);
-    const taken = await findPushedTasks(this.db, userId, 'taskId', alike);
-    const found = alike.find((id) => !taken.some((other) => other.taskId === id));
+    const known = await findPushedTasks(this.db, userId, 'taskId', alike);
+    const others = known.filter(({ submissionId }) => submissionId !== pushed.submissionId);
+    const found = alike.find((id) => others.every((other) => other.taskId !== id));
     return found ? this.save({ ...pushed, taskId: found }) : null;
   }
 
