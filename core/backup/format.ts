@@ -6,7 +6,7 @@ export const BACKUP_APP = 'Foredue';
 /** Raise it when an older app would misread a new file. An added optional field needs no raise. */
 export const BACKUP_FORMAT = 1;
 
-export const MAX_BACKUP_MEGABYTES = 50;
+export const MAX_BACKUP_BYTES = 50_000_000;
 
 export interface Backup {
   savedAt: Instant;

@@ -5,14 +5,7 @@ import { uuid } from '../records/fields';
 import { MAX_RECORDS_PER_ACCOUNT } from '../sync/protocol';
 import { InvalidField, readPayload } from '../sync/readChange';
 import { isInstant } from '../time/instant';
-import {
-  BACKED_UP_ENTITIES,
-  BACKUP_APP,
-  BACKUP_FORMAT,
-  MAX_BACKUP_MEGABYTES,
-  ownFields,
-  type Backup,
-} from './format';
+import { BACKED_UP_ENTITIES, BACKUP_APP, BACKUP_FORMAT, ownFields, type Backup } from './format';
 import { nounFor } from './wording';
 
 /** Its message tells the student why the file was refused. */
@@ -29,14 +22,6 @@ const recordId = uuid('Id').required().strict();
 
 function damaged(reason: string): UnreadableBackup {
   return new UnreadableBackup(`This backup is damaged: ${reason}.`);
-}
-
-/** Call it before reading the file, so that a video picked by mistake is never loaded. */
-export function checkBackupSize(bytes: number): void {
-  if (bytes <= MAX_BACKUP_MEGABYTES * 1e6) return;
-  throw new UnreadableBackup(
-    `This file is too large. A backup can be at most ${MAX_BACKUP_MEGABYTES} MB.`,
-  );
 }
 
 function parse(text: string): unknown {

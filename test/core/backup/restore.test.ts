@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { BACKED_UP_ENTITIES } from '@foredue/core/backup/format';
 import { readBackup } from '@foredue/core/backup/readBackup';
 import { planRestore } from '@foredue/core/backup/restore';
-import { countByKind } from '@foredue/core/backup/wording';
+import { describeEdits } from '@foredue/core/backup/wording';
 import { writeBackup } from '@foredue/core/backup/writeBackup';
 import { TIMETABLE_CONFIG_ID } from '@foredue/core/records/timetableConfig';
 import { merge } from '@foredue/core/sync/merge';
@@ -148,7 +148,7 @@ describe('into another account that has made the same records itself', () => {
 
 test('the file is named for the student’s day, and its contents are counted in their words', () => {
   expect(writeBackup(holding(), SAVED).name).toBe('foredue-backup-2027-01-11.json');
-  expect(countByKind(planRestore(backupOf(term), holding(), NOW).added)).toMatch(
+  expect(describeEdits(planRestore(backupOf(term), holding(), NOW).added)).toMatch(
     /^1 submission, 1 step, 1 repeat, 1 session, \d settings, 1 class, 1 holiday, 1 course$/,
   );
 });
