@@ -1,4 +1,5 @@
 import { number, object, string, ValidationError, type StringSchema } from 'yup';
+import { isLoopback } from '@foredue/core/imports/schoolAddress';
 
 export interface OAuthClient {
   id: string;
@@ -21,7 +22,6 @@ export interface Settings {
   twitter: OAuthClient | null;
 }
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const PORT_RANGE = '${path} must be a whole number from 0 to 65535';
 
 const required = string().trim().required('${path} is not set');
@@ -35,7 +35,7 @@ function address(expected: string, accepts: (url: URL) => boolean): StringSchema
 }
 
 function isPublicOrigin({ protocol, hostname, href, origin }: URL): boolean {
-  const isLocal = protocol === 'http:' && LOOPBACK_HOSTS.includes(hostname);
+  const isLocal = protocol === 'http:' && isLoopback(hostname);
   return (protocol === 'https:' || isLocal) && href === `${origin}/`;
 }
 

@@ -1,6 +1,8 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { onRequestHookHandler } from 'fastify';
+import helmet from 'helmet';
 
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+// Built once here, where @fastify/helmet would build it again for every request.
+const setHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -23,4 +25,7 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
   // Any opener policy would cut the consent pop-up off from the app when it comes back.
   crossOriginOpenerPolicy: false,
   frameguard: { action: 'deny' },
-};
+});
+
+export const addSecurityHeaders: onRequestHookHandler = (request, reply, done) =>
+  setHeaders(request.raw, reply.raw, () => done());

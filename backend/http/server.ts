@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import {
   fastify,
   LogController,
@@ -13,7 +12,7 @@ import type { Feature } from '../feature';
 import { asApi } from './api';
 import { notFound, sendError } from './errors';
 import { serveOpenApi } from './openApi';
-import { SECURITY_HEADERS } from './securityHeaders';
+import { addSecurityHeaders } from './securityHeaders';
 
 const USUAL_BODY_LIMIT = 64 * 1024;
 
@@ -40,7 +39,7 @@ export async function createServer(
     log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
     done();
   });
-  await server.register(helmet, SECURITY_HEADERS);
+  server.addHook('onRequest', addSecurityHeaders);
   await server.register(compress, { globalDecompression: false });
 
   await server.register(async (scope) => {

@@ -26,9 +26,7 @@ function validate(schema: AnyObjectSchema, part: string, input: unknown): unknow
     // yup throws a TypeError at objects that it cannot turn into text.
     if (!ValidationError.isError(error))
       throw invalidRequest(part, 'has a field of the wrong type');
-    // Its message for a wrong type would quote the whole value.
-    const problem = error.type === 'typeError' ? 'has the wrong type' : error.message;
-    throw invalidRequest(error.path || part, problem);
+    throw invalidRequest(error.path || part, error.message);
   }
 }
 

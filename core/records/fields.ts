@@ -1,6 +1,7 @@
 import {
   boolean,
   number,
+  setLocale,
   string,
   type BooleanSchema,
   type NumberSchema,
@@ -9,33 +10,42 @@ import {
 import { isInstant } from '../time/instant';
 import { isPlainDate } from '../time/plainDate';
 import { isWallTime } from '../time/wallTime';
+import { rule } from './rule';
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const WEB_ADDRESS = /^https?:\/\/\S+$/i;
+
+// yup's own message quotes the whole value, however large or deep it is.
+setLocale({ mixed: { notType: '${path} has the wrong type' } });
 
 function checkedText(
   label: string,
   problem: string,
-  isValid: (value: string) => boolean,
+  holds: (value: string) => boolean,
 ): StringSchema {
   return string()
     .label(label)
     .typeError('${label} must be text')
-    .test('form', `\${label} ${problem}`, (value) => typeof value !== 'string' || isValid(value));
+    .test(rule(problem, `\${label} ${problem}`, holds));
 }
 
-export function text(label: string, maxLength: number): StringSchema {
+export function text(label: string, max: number): StringSchema {
+  const tooLong = '${label} can have at most ${max} characters';
   return checkedText(
     label,
     'has a character that can’t be saved',
     (value) => !UNSTORABLE.test(value),
-  ).max(maxLength, '${label} can have at most ${max} characters');
+  ).test(rule('max', tooLong, (value: string) => value.length <= max, { max }));
 }
 
 export function requiredText(label: string, maxLength: number): StringSchema<string> {
   const message = '${label} is required';
-  return text(label, maxLength).defined(message).nonNullable(message).matches(/\S/, message);
+  return text(label, maxLength)
+    .test(rule('filled', message, (value: string) => /\S/.test(value)))
+    .defined(message)
+    .nonNullable(message);
 }
 
 export function choice<const Option extends string>(
@@ -50,9 +60,9 @@ export function wholeNumber(label: string, min: number, max: number): NumberSche
   return number()
     .label(label)
     .typeError(message)
-    .integer(message)
-    .min(min, message)
-    .max(max, message);
+    .test(rule<number>('integer', message, Number.isInteger))
+    .test(rule('min', message, (value: number) => value >= min, { min }))
+    .test(rule('max', message, (value: number) => value <= max, { max }));
 }
 
 export function flag(label: string): BooleanSchema {
@@ -90,5 +100,7 @@ export function hexColor(label: string): StringSchema {
 }
 
 export function webAddress(label: string): StringSchema {
-  return text(label, 2000).matches(/^https?:\/\/\S+$/i, '${label} must be a web address');
+  return text(label, 2000).test(
+    rule('address', '${label} must be a web address', (value: string) => WEB_ADDRESS.test(value)),
+  );
 }

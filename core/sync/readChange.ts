@@ -2,7 +2,8 @@ import { ValidationError } from 'yup';
 import { entities, ENTITY_NAMES, mapEntities, type EntityName } from '../records/entities';
 import type { Field } from '../records/entity';
 import { choice, flag, instant, requiredText, uuid } from '../records/fields';
-import type { Change, Payload } from './protocol';
+import { quickCheck } from '../records/rule';
+import type { Change, Operation, Payload } from './protocol';
 
 /** Names the field that is wrong, as in "title: Title is required". */
 export class InvalidField extends Error {
@@ -11,12 +12,29 @@ export class InvalidField extends Error {
   }
 }
 
-const envelope = {
-  id: requiredText('Change id', 100),
-  entity: choice('Entity', ENTITY_NAMES).defined(),
-  entityId: uuid('Record id').defined(),
-  op: choice('Operation', ['upsert', 'delete']).defined(),
-  updatedAt: instant('Time updated').defined(),
+function readerOf<Value>(field: string, schema: Field<Value>): (value: unknown) => Value {
+  const isValid = quickCheck(schema);
+  return (value) => {
+    try {
+      return isValid(value)
+        ? value
+        : schema.validateSync(value, { strict: true, disableStackTrace: true });
+    } catch (error) {
+      // yup tests an object before its members, so a test can trip over a member of the wrong type.
+      throw new InvalidField(
+        field,
+        error instanceof ValidationError ? error.message : 'has the wrong type',
+      );
+    }
+  };
+}
+
+const read = {
+  id: readerOf('id', requiredText('Change id', 100)),
+  entity: readerOf<EntityName>('entity', choice('Entity', ENTITY_NAMES).defined()),
+  entityId: readerOf('entityId', uuid('Record id').defined()),
+  op: readerOf<Operation>('op', choice('Operation', ['upsert', 'delete']).defined()),
+  updatedAt: readerOf('updatedAt', instant('Time updated').defined()),
 };
 
 const writableFields = mapEntities((name) => {
@@ -25,16 +43,10 @@ const writableFields = mapEntities((name) => {
     ...fields,
     createdAt: instant('Time created'),
     deleted: flag('Deleted'),
-  }).filter(([field]) => !serverOnly.includes(field));
+  })
+    .filter(([field]) => !serverOnly.includes(field))
+    .map(([field, schema]) => ({ field, readValue: readerOf(field, schema) }));
 });
-
-function read<Value>(field: string, schema: Field<Value>, value: unknown): Value {
-  try {
-    return schema.validateSync(value, { strict: true, disableStackTrace: true });
-  } catch (error) {
-    throw error instanceof ValidationError ? new InvalidField(field, error.message) : error;
-  }
-}
 
 function readObject(field: string, value: unknown): Record<string, unknown> {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) {
@@ -46,21 +58,21 @@ function readObject(field: string, value: unknown): Record<string, unknown> {
 /** Checks values from outside, and keeps only those that a device may write. */
 export function readPayload(entity: EntityName, input: unknown): Payload {
   const values = readObject('payload', input);
-  const payload: Payload = { updatedAt: read('updatedAt', envelope.updatedAt, values.updatedAt) };
-  for (const [field, schema] of writableFields[entity]) {
-    if (values[field] !== undefined) payload[field] = read(field, schema, values[field]);
+  const payload: Payload = { updatedAt: read.updatedAt(values.updatedAt) };
+  for (const { field, readValue } of writableFields[entity]) {
+    if (values[field] !== undefined) payload[field] = readValue(values[field]);
   }
   return payload;
 }
 
 export function readChange(input: unknown): Change & { id: string } {
   const change = readObject('change', input);
-  const entity = read('entity', envelope.entity, change.entity);
+  const entity = read.entity(change.entity);
   return {
-    id: read('id', envelope.id, change.id),
+    id: read.id(change.id),
     entity,
-    entityId: read('entityId', envelope.entityId, change.entityId).toLowerCase(),
-    op: read('op', envelope.op, change.op),
+    entityId: read.entityId(change.entityId).toLowerCase(),
+    op: read.op(change.op),
     payload: readPayload(entity, change.payload),
   };
 }

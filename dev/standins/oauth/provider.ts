@@ -2,11 +2,10 @@ import formbody from '@fastify/formbody';
 import { fastify } from 'fastify';
 import { OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
 import type { OAuthClient } from '@foredue/backend/settings';
+import { GOOGLE_TASKS_SCOPE } from '@foredue/core/api/googleTasks';
 import type { TestLogin } from '../../testLogins';
 import { consentPage } from './consentPage';
 import { trackGrants, type Grants } from './grants';
-
-const TASKS_SCOPE = 'https://www.googleapis.com/auth/tasks';
 
 export interface OAuthStandIn extends Grants {
   url: string;
@@ -38,10 +37,12 @@ export async function startProvider(
   });
 
   server.get<ConsentRequest>('/consent', ({ query: { scope = '' } }, reply) =>
-    reply.type('text/html').send(consentPage(name, logins, scope.includes(TASKS_SCOPE))),
+    reply.type('text/html').send(consentPage(name, logins, scope.includes(GOOGLE_TASKS_SCOPE))),
   );
   server.post<ConsentRequest>('/consent', ({ query, body }, reply) => {
-    const granted = query.scope?.split(' ').filter((scope) => scope !== TASKS_SCOPE || body.tasks);
+    const granted = query.scope
+      ?.split(' ')
+      .filter((scope) => scope !== GOOGLE_TASKS_SCOPE || body.tasks);
     const answer = { ...query, login: body.login ?? '', scope: granted?.join(' ') ?? '' };
     return reply.redirect(`/authorize?${new URLSearchParams(answer).toString()}`, 303);
   });
