@@ -1,9 +1,12 @@
 import { object, string } from 'yup';
-import type { ImportCounts } from '../imports/counts';
 import { canvasAddress, feedAddress } from '../imports/schoolAddress';
+import { MINUTE } from '../time/units';
 
 /** The Canvas link's `lastError` once Canvas has refused its token. */
 export const TOKEN_INVALID = 'Token invalid';
+
+/** How long the app waits for a school, which is longer than the backend does. */
+export const SCHOOL_TIMEOUT_MS = 2 * MINUTE;
 
 export const canvasCredentials = object({
   baseUrl: canvasAddress,
@@ -24,9 +27,4 @@ export interface CanvasCredentials {
 /** What `POST /canvas/test` answers: whose token it is. */
 export interface CanvasIdentity {
   name: string;
-}
-
-/** What reading Canvas or a feed answers. */
-export interface ImportResult extends ImportCounts {
-  summary: string;
 }

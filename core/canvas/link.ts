@@ -1,4 +1,3 @@
-import { TOKEN_INVALID } from '../api/school';
 import type { CanvasLink } from '../records/canvasLink';
 import { DAY, HOUR } from '../time/units';
 
@@ -16,6 +15,5 @@ export function isWorking(link: CanvasLink, now: number): boolean {
 }
 
 export function isSyncDue(link: CanvasLink, now: number): boolean {
-  if (link.deleted || link.lastError === TOKEN_INVALID) return false;
   return link.lastError !== null || timeSinceSync(link, now) >= SCHOOL_SYNC_INTERVAL;
 }

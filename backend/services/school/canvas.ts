@@ -1,4 +1,5 @@
-import type { CanvasCredentials, CanvasIdentity, ImportResult } from '@foredue/core/api/school';
+import type { CanvasCredentials, CanvasIdentity } from '@foredue/core/api/school';
+import type { ImportResult } from '@foredue/core/imports/result';
 import { CANVAS_LINK_ID } from '@foredue/core/records/canvasLink';
 import type { Patch } from '@foredue/core/records/entities';
 import type { Edit } from '@foredue/core/sync/edit';

@@ -1,6 +1,6 @@
-import type { ImportResult } from '@foredue/core/api/school';
 import { SCHOOL_SYNC_INTERVAL } from '@foredue/core/canvas/link';
 import type { Reading } from '@foredue/core/imports/reading';
+import type { ImportResult } from '@foredue/core/imports/result';
 import { hostOf } from '@foredue/core/imports/schoolAddress';
 import type { Patch } from '@foredue/core/records/entities';
 import { derivedId } from '@foredue/core/records/ids';

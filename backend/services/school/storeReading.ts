@@ -1,7 +1,6 @@
-import type { ImportResult } from '@foredue/core/api/school';
-import { describeImport } from '@foredue/core/imports/counts';
 import { planImport, type KnownRecords } from '@foredue/core/imports/planImport';
 import type { Reading } from '@foredue/core/imports/reading';
+import { resultOf, type ImportResult } from '@foredue/core/imports/result';
 import { CANVAS_LINK_ID } from '@foredue/core/records/canvasLink';
 import type { LinkStatus } from '@foredue/core/records/linkStatus';
 import type { Edit } from '@foredue/core/sync/edit';
@@ -46,19 +45,18 @@ export async function storeReading(
   let result!: ImportResult;
   await applyChanges(context, userId, async (tx, account) => {
     const clock = clockOf(context, account);
-    const { edits, added, updated } = planImport(reading, await readKnown(tx, userId), clock);
-    if (account.recordCount + added.length > MAX_RECORDS_PER_ACCOUNT) {
+    const plan = planImport(reading, await readKnown(tx, userId), clock);
+    if (account.recordCount + plan.added.length > MAX_RECORDS_PER_ACCOUNT) {
       throw new SchoolError('too_much_data', 'Your account has no room for this much work.');
     }
 
-    const counts = { added: added.length, updated: updated.length };
-    result = { ...counts, summary: describeImport(counts, reading) };
+    result = resultOf(plan, reading);
     const status = {
       lastSyncAt: toInstant(clock.now),
       lastResult: result.summary,
       lastError: null,
     };
-    return [await updateLink(status, tx), ...edits].map((edit) => asChange(edit, clock.now));
+    return [await updateLink(status, tx), ...plan.edits].map((edit) => asChange(edit, clock.now));
   });
   return result;
 }

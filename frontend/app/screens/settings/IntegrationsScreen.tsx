@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
+import { Links } from '@/components/integrations/Links';
 import { Screen } from '@/components/ui/Screen';
 
 export default function IntegrationsScreen(): ReactNode {
-  return <Screen title="Integrations">{null}</Screen>;
+  return (
+    <Screen title="Integrations">
+      <Links />
+    </Screen>
+  );
 }

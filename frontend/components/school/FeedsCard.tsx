@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { LinkActions, LinkCard } from '@/components/integrations/LinkCard';
+import { Button } from '@/components/ui/Button';
+import { useAppSelector } from '@/store/hooks';
+import { selectFeeds } from '@/store/school/selectors';
+import { FeedForm } from './FeedForm';
+import { FeedRow } from './FeedRow';
+
+export function FeedsCard(): ReactNode {
+  const feeds = useAppSelector(selectFeeds);
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <LinkCard
+      icon="calendar-outline"
+      title="School calendar"
+      detail="Canvas without a token, Moodle, Brightspace or Blackboard"
+    >
+      {feeds.map((feed) => (
+        <FeedRow key={feed.id} feed={feed} />
+      ))}
+      {isAdding ? (
+        <FeedForm onClose={() => setIsAdding(false)} />
+      ) : (
+        <LinkActions>
+          <Button
+            compact
+            kind="secondary"
+            icon="add"
+            label="Add a calendar"
+            onPress={() => setIsAdding(true)}
+          />
+        </LinkActions>
+      )}
+    </LinkCard>
+  );
+}
