@@ -1,3 +1,4 @@
+import { useCanvasSchedule } from '@/hooks/background/useCanvasSchedule';
 import { useClockTicks } from '@/hooks/background/useClockTicks';
 import { useOpenedNotices } from '@/hooks/background/useOpenedNotices';
 import { useReminderUpkeep } from '@/hooks/background/useReminderUpkeep';
@@ -9,6 +10,7 @@ import { useTimerUpkeep } from '@/hooks/background/useTimerUpkeep';
 export function BackgroundWork(): null {
   useClockTicks();
   useSyncLoop();
+  useCanvasSchedule();
   useTimerUpkeep();
   useRepeatUpkeep();
   useReminderUpkeep();

@@ -12,10 +12,6 @@ import WelcomeScreen from '../screens/account/WelcomeScreen';
 import PlanPreviewScreen from '../screens/plan/PlanPreviewScreen';
 import PlanSessionScreen from '../screens/plan/PlanSessionScreen';
 import StudyPreferencesScreen from '../screens/plan/StudyPreferencesScreen';
-import BackupScreen from '../screens/settings/BackupScreen';
-import CalendarAddressScreen from '../screens/settings/CalendarAddressScreen';
-import CoursesScreen from '../screens/settings/CoursesScreen';
-import IntegrationsScreen from '../screens/settings/IntegrationsScreen';
 import NotificationSettingsScreen from '../screens/settings/NotificationSettingsScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import EditSubmissionScreen from '../screens/submissions/EditSubmissionScreen';
@@ -30,11 +26,21 @@ import TimetableSettingsScreen from '../screens/timetable/TimetableSettingsScree
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
-// These bring large libraries: animation, charts and the calendar reader.
+// These bring large libraries or are seldom opened, so Home does not wait for them.
 const TimerScreen = deferred(() => import('../screens/timer/TimerScreen'), <Loading />);
 const InsightsScreen = deferred(() => import('../screens/insights/InsightsScreen'), <Loading />);
 const CalendarImportScreen = deferred(
   () => import('../screens/settings/CalendarImportScreen'),
+  <Loading />,
+);
+const BackupScreen = deferred(() => import('../screens/settings/BackupScreen'), <Loading />);
+const CalendarAddressScreen = deferred(
+  () => import('../screens/settings/CalendarAddressScreen'),
+  <Loading />,
+);
+const CoursesScreen = deferred(() => import('../screens/settings/CoursesScreen'), <Loading />);
+const IntegrationsScreen = deferred(
+  () => import('../screens/settings/IntegrationsScreen'),
   <Loading />,
 );
 

@@ -5,7 +5,7 @@ import type { Submission } from '@foredue/core/records/submission';
 import { stepProgress } from '@foredue/core/submissions/steps';
 import { joinFacts } from '@foredue/core/text/facts';
 import { useSubjectColors } from '@/hooks/records/useSubjectColors';
-import { formatWhen } from '@/services/device/dateFormats';
+import { formatCalendarDay, formatWhen } from '@/services/device/dateFormats';
 import { selectToday } from '@/store/clock/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectStepsOf } from '@/store/submissions/selectors';
@@ -28,7 +28,7 @@ export const SubmissionRow = memo(function SubmissionRow({
   const facts = useAppSelector((state) =>
     joinFacts(
       subject,
-      dueAt && formatWhen(dueAt, selectToday(state)),
+      dueAt && formatWhen(dueAt, selectToday(state), formatCalendarDay),
       stepProgress(selectStepsOf(state, id)),
       id in state.sync.problems && 'Not synced',
     ),

@@ -20,7 +20,7 @@ export function StepperRow({
   min,
   max,
   step = 1,
-  format = String,
+  format,
 }: Props): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-2">
@@ -33,8 +33,12 @@ export function StepperRow({
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text variant="strong" aria-live="polite" className="min-w-8 text-center">
-          {format(value)}
+        <Text
+          variant="strong"
+          aria-live="polite"
+          className={`text-center ${format ? 'min-w-24' : 'min-w-8'}`}
+        >
+          {format?.(value) ?? value}
         </Text>
         <IconButton
           kind="secondary"

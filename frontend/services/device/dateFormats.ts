@@ -43,10 +43,14 @@ export function formatWeekday(weekday: Weekday, length: 'long' | 'short' = 'long
   return weekdayFormats[length](addDays(A_SUNDAY, weekday));
 }
 
-/** "Today", "Tomorrow" or the date, with its year when that is far away. */
+/** The date, with its year when that is far away. */
+export function formatCalendarDay(date: PlainDate, today: PlainDate): string {
+  return (Math.abs(daysBetween(today, date)) > 180 ? formatDateWithYear : formatDate)(date);
+}
+
+/** "Today", "Tomorrow", "Yesterday" or the date. */
 export function formatDay(date: PlainDate, today: PlainDate): string {
-  const days = daysBetween(today, date);
-  return NEAR_DAYS[days] ?? (Math.abs(days) > 180 ? formatDateWithYear : formatDate)(date);
+  return NEAR_DAYS[daysBetween(today, date)] ?? formatCalendarDay(date, today);
 }
 
 export function formatDateRange(from: PlainDate, to: PlainDate): string {
@@ -64,7 +68,7 @@ export function formatTime(time: number): string {
 }
 
 /** The day, and the time when there is one. It serves any instant as well as a deadline. */
-export function formatWhen(when: DueAt, today: PlainDate): string {
-  const day = formatDay(dueDateOf(when, deviceZone), today);
+export function formatWhen(when: DueAt, today: PlainDate, nameDay = formatDay): string {
+  const day = nameDay(dueDateOf(when, deviceZone), today);
   return hasDueTime(when) ? `${day}, ${formatTime(Date.parse(when))}` : day;
 }
