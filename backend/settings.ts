@@ -53,6 +53,12 @@ function listOf(text = ''): string[] {
   return text.toLowerCase().match(/[^\s,]+/g) ?? [];
 }
 
+function listMatching(expected: string, entry: RegExp): StringSchema {
+  return string().test('list', `\${path} must be a comma-separated list of ${expected}`, (value) =>
+    listOf(value).every((item) => entry.test(item)),
+  );
+}
+
 function clientOf(id?: string, secret?: string): OAuthClient | null {
   return id && secret ? { id, secret } : null;
 }
@@ -70,12 +76,8 @@ const environment = object({
   SMTP_URL: address('an smtp:// or smtps:// address', ({ protocol }) => /^smtps?:$/.test(protocol)),
   MAIL_FROM: required.matches(/\S@\S/, '${path} must hold an e-mail address'),
   ENCRYPTION_KEY: required.matches(/^[0-9a-f]{64}$/i, '${path} must be 64 hex digits'),
-  TRUSTED_SCHOOL_HOSTS: string().test(
-    'hosts',
-    '${path} must be a comma-separated list of host:port',
-    (value) => listOf(value).every((entry) => /^[^/@]+:\d{1,5}$/.test(entry)),
-  ),
-  TRUSTED_PROXIES: string(),
+  TRUSTED_SCHOOL_HOSTS: listMatching('host:port', /^[^/@]+:\d{1,5}$/),
+  TRUSTED_PROXIES: listMatching('IP addresses or ranges', /^[\da-f]*[.:][\da-f.:]+(\/\d+)?$/),
   GOOGLE_CLIENT_ID: pairedWith('GOOGLE_CLIENT_SECRET'),
   GOOGLE_CLIENT_SECRET: pairedWith('GOOGLE_CLIENT_ID'),
   TWITTER_CLIENT_ID: pairedWith('TWITTER_CLIENT_SECRET'),

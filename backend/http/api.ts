@@ -41,7 +41,7 @@ export function bearerTokenOf({ headers }: Pick<FastifyRequest, 'headers'>): str
 
 /** HTTP clients give a request with no body all sorts of content types, so none is refused. */
 function readBodiesAsJson(scope: FastifyInstance): void {
-  const parseJson = scope.getDefaultJsonParser('error', 'error');
+  const parseJson = scope.getDefaultJsonParser('remove', 'remove');
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null) : void parseJson(request, body, done),

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { array, boolean, number, object, string } from 'yup';
 import { ENTITY_NAMES } from '@foredue/core/records/entities';
 import { text, wholeNumber } from '@foredue/core/records/fields';
@@ -9,6 +10,12 @@ import { createPush } from '../services/sync/push';
 
 /** Room for a full batch of the longest records, in any script. */
 const PUSH_BODY_LIMIT = 8 * 1024 * 1024;
+
+// Records repeat their field names, so the lightest levels already shrink them sevenfold.
+const QUICK_COMPRESSION = {
+  zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 }, chunkSize: 128 * 1024 },
+};
 
 const pushBody = object({
   // Each change is checked later, so that a bad one is rejected alone.
@@ -53,6 +60,7 @@ export function syncRoutes(api: Api, context: Context): void {
   api.get(
     '/sync',
     {
+      compress: QUICK_COMPRESSION,
       schema: {
         summary: 'Read the records written after a cursor',
         querystring: object({

@@ -2,7 +2,7 @@ import type { EntityName, RecordOf } from '../records/entities';
 import type { Instant } from '../time/instant';
 
 export const MAX_CHANGES_PER_PUSH = 500;
-export const MAX_RECORDS_PER_PULL = 2500;
+export const MAX_RECORDS_PER_PULL = 5000;
 /** Deleted records count. Four busy years come to about 20,000. */
 export const MAX_RECORDS_PER_ACCOUNT = 100_000;
 

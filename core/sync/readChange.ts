@@ -1,4 +1,5 @@
 import { ValidationError } from 'yup';
+import { isObject } from '../json/shape';
 import { entities, ENTITY_NAMES, mapEntities, type EntityName } from '../records/entities';
 import type { Field } from '../records/entity';
 import { choice, flag, instant, requiredText, uuid } from '../records/fields';
@@ -49,10 +50,8 @@ const writableFields = mapEntities((name) => {
 });
 
 function readObject(field: string, value: unknown): Record<string, unknown> {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) {
-    throw new InvalidField(field, 'must be an object');
-  }
-  return value as Record<string, unknown>;
+  if (!isObject(value)) throw new InvalidField(field, 'must be an object');
+  return value;
 }
 
 /** Checks values from outside, and keeps only those that a device may write. */

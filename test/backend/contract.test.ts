@@ -189,10 +189,10 @@ describe.each(Object.entries(IMPLEMENTATIONS))('%s', (_name, start) => {
       expect((await phone.push(batchOf(501))).data.message).toBe(
         'changes: must hold at most 500 changes',
       );
-      for (let batch = 0; batch < 6; batch++) await phone.push(batchOf(500));
+      for (let batch = 0; batch < 11; batch++) await phone.push(batchOf(500));
       expect((await phone.api.get('/sync?since=0')).data.hasMore).toBe(true);
       const ids = (await phone.records()).map(({ id }) => id);
-      expect([ids.length, new Set(ids).size]).toEqual([3000, 3000]);
+      expect([ids.length, new Set(ids).size]).toEqual([5500, 5500]);
     });
 
     test('a cursor from before a restored backup starts again from the beginning', async () => {

@@ -1,5 +1,6 @@
 import type { EntityName } from '@foredue/core/records/entities';
 import type { StampedRecord } from '@foredue/core/sync/merge';
+import { columnsOf, rowsFrom } from '../bulkRows';
 import type { Queryable } from '../database';
 import type { Account } from './accounts';
 
@@ -16,29 +17,28 @@ export interface Write {
 
 // Skipping locked accounts means that one account never holds up the others, or deadlocks.
 const WRITE_RECORDS = `
-  with free as (
-    select id from users where id = any($1) for no key update skip locked
+  with head (batch, id, revision, written, created, has_submissions) as (
+    select * from ${rowsFrom(1, ['int', 'uuid', 'bigint', 'int', 'int', 'boolean'])}
+  ), free as (
+    select id from users where id = any(array(select id from head)) for no key update skip locked
   ), advanced as (
-    update users set
-      revision = users.revision + head.written,
-      record_count = record_count + head.created
-    from json_to_recordset($2) as head(
-      batch int, id uuid, revision bigint, written int, created int, "hasSubmissions" boolean)
+    update users set revision = users.revision + written, record_count = record_count + created
+    from head
     where users.id = any(array(select id from free))
       and users.id = head.id and users.revision = head.revision
-    returning batch, users.id as user_id, submissions_watched and "hasSubmissions" as notifies
+    returning batch, users.id as user_id, submissions_watched and has_submissions as notifies
   ), stored as (
     insert into records (user_id, id, entity, revision, deleted, record, stamps)
     select user_id, id, entity, revision, deleted, record, stamps
-    from json_to_recordset($3) as merged(
-      batch int, id uuid, entity text, revision bigint, deleted boolean, record json, stamps json)
+    from ${rowsFrom(7, ['int', 'uuid', 'text', 'bigint', 'boolean', 'json', 'json'])}
+      as merged (batch, id, entity, revision, deleted, record, stamps)
     join advanced using (batch)
     on conflict (user_id, id, entity) do update set
       (revision, deleted, record, stamps) =
       (excluded.revision, excluded.deleted, excluded.record, excluded.stamps)
   ), remembered as (
     insert into applied_changes (user_id, change_id)
-    select user_id, id from json_to_recordset($4) as applied(batch int, id text)
+    select user_id, id from ${rowsFrom(14, ['int', 'text'])} as applied (batch, id)
     join advanced using (batch)
   )
   select batch, case when notifies then (graphile_worker.add_job(
@@ -51,30 +51,29 @@ const WRITE_RECORDS = `
  * moved and nobody else holds the account. Says of each whether it was stored.
  */
 export async function writeRecords(db: Queryable, writes: readonly Write[]): Promise<boolean[]> {
-  const heads = writes.map(({ account, records, createdCount }, batch) => ({
-    batch,
-    id: account.id,
-    revision: account.revision,
-    written: records.length,
-    created: createdCount,
-    hasSubmissions: records.some(({ entity }) => entity === 'submission'),
-  }));
+  const heads = writes.map(({ account, records, createdCount }, batch) => {
+    const hasSubmissions = records.some(({ entity }) => entity === 'submission');
+    return [batch, account.id, account.revision, records.length, createdCount, hasSubmissions];
+  });
   const merged = writes.flatMap(({ account, records }, batch) =>
-    records.map(({ entity, record, stamps }, index) => {
-      const revision = account.revision + index + 1;
-      return { batch, id: record.id, entity, revision, deleted: record.deleted, record, stamps };
-    }),
+    records.map(({ entity, record, stamps }, index) => [
+      batch,
+      record.id,
+      entity,
+      account.revision + index + 1,
+      record.deleted,
+      JSON.stringify(record),
+      JSON.stringify(stamps),
+    ]),
   );
-  const applied = writes.flatMap(({ changeIds }, batch) => changeIds.map((id) => ({ batch, id })));
+  const applied = writes.flatMap(({ changeIds }, batch) =>
+    changeIds.map((id) => [batch, encodeURI(id)]),
+  );
 
   const { rows } = await db.$client.query<{ batch: number }>({
     name: 'write_records',
     text: WRITE_RECORDS,
-    values: [
-      heads.map(({ id }) => id),
-      ...[heads, merged, applied].map((set) => JSON.stringify(set)),
-    ],
+    values: [...columnsOf(heads, 6), ...columnsOf(merged, 7), ...columnsOf(applied, 2)],
   });
-  const stored = new Set(rows.map(({ batch }) => batch));
-  return heads.map(({ batch }) => stored.has(batch));
+  return writes.map((_, batch) => rows.some((stored) => stored.batch === batch));
 }

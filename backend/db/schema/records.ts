@@ -37,6 +37,7 @@ export const appliedChanges = pgTable(
   {
     userId: uuid().notNull(),
     appliedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    /** Percent-encoded, so that it holds no line break. */
     changeId: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.changeId] })],

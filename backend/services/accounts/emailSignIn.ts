@@ -32,14 +32,6 @@ export async function sendSignInLink(context: Context, email: string): Promise<v
 
   const token = newToken();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await insertLink(db, {
-    email,
-    tokenHash: hashToken(token),
-    codeHash: hashCode(context, email, code),
-    codeTriesLeft: CODE_TRIES,
-    expiresAt: new Date(now() + SIGN_IN_LINK_MINUTES * MINUTE),
-  });
-
   try {
     await sendMail(
       settings,
@@ -55,6 +47,15 @@ export async function sendSignInLink(context: Context, email: string): Promise<v
       'We couldn’t send the e-mail. Check the address, or try again in a moment.',
     );
   }
+
+  // Stored last, or a mail that failed would leave a code to guess at that no limit had counted.
+  await insertLink(db, {
+    email,
+    tokenHash: hashToken(token),
+    codeHash: hashCode(context, email, code),
+    codeTriesLeft: CODE_TRIES,
+    expiresAt: new Date(now() + SIGN_IN_LINK_MINUTES * MINUTE),
+  });
 }
 
 export async function addressOfLink({ db, now }: Context, token: string): Promise<string> {

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { inTransaction, type Queryable } from '../../db/database';
 import { lockAccount, type Account } from '../../db/queries/accounts';
-import { readPriors, type Batch } from '../../db/queries/readRecords';
+import { readPriors, type Batch } from '../../db/queries/readPriors';
 import { writeRecords } from '../../db/queries/writeRecords';
 import { accountDeleted } from '../refusal';
 import { ruleOn, type Outcome } from './ruling';

@@ -1,7 +1,7 @@
 import type { PushResponse } from '@foredue/core/sync/protocol';
 import type { Context } from '../../context';
 import { setTimeZone, type Account } from '../../db/queries/accounts';
-import { readPriors, type Batch } from '../../db/queries/readRecords';
+import { readPriors, type Batch } from '../../db/queries/readPriors';
 import { writeRecords, type Write } from '../../db/queries/writeRecords';
 import { sharedStatement } from '../../db/sharedStatement';
 import { applyChanges } from './applyChanges';

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { merge, type StampedRecord } from '@foredue/core/sync/merge';
 import { MAX_RECORDS_PER_ACCOUNT } from '@foredue/core/sync/protocol';
 import type { Account } from '../../db/queries/accounts';
-import type { Batch, Prior } from '../../db/queries/readRecords';
+import type { Batch, Prior } from '../../db/queries/readPriors';
 import type { Write } from '../../db/queries/writeRecords';
 
 export type Outcome = 'created' | 'updated' | 'skipped' | 'unknown_record' | 'too_many_records';
