@@ -3,6 +3,7 @@ import type { Submission } from '../records/submission';
 import { subjectKey } from '../subjects/subjectKey';
 import { groupBy } from './groupBy';
 import { memoize } from './memoize';
+import { upToFive } from './sessionLength';
 import type { Workload } from './workload';
 
 export interface Effort {
@@ -14,12 +15,12 @@ export interface Effort {
 
 const DEFAULT_GUESS_MINUTES = 60;
 
-/** The median, up to the next five minutes: one marathon should not inflate every later guess. */
+/** The median, since one marathon should not inflate every later guess. */
 function typical(minutes: number[]): number {
   minutes.sort((a, b) => a - b);
   const middle = (minutes.length - 1) / 2;
   const median = (minutes[Math.floor(middle)]! + minutes[Math.ceil(middle)]!) / 2;
-  return Math.ceil(median / 5) * 5;
+  return upToFive(median);
 }
 
 /** Reads the student's history once, and then tells how much work any submission is. */

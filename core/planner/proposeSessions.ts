@@ -3,7 +3,7 @@ import type { Booking } from './bookings';
 import { freeTimeIn } from './freeTime';
 import { packEarly } from './packEarly';
 import { packLate } from './packLate';
-import { firstSessionLength } from './sessionLength';
+import { firstSessionLength, upToFive } from './sessionLength';
 import { withBookings, withDailyMax, type Situation } from './situation';
 import { spread } from './spread';
 import { WEEK_DAYS } from './studyDays';
@@ -12,7 +12,7 @@ import { tightestOrder } from './tightestOrder';
 
 /** Days filled only halfway, which leaves room for the work that has not been set yet. */
 function atEasyPace(situation: Situation): Situation {
-  return withDailyMax(situation, Math.ceil(situation.preferences.dailyMaxMinutes / 2));
+  return withDailyMax(situation, upToFive(situation.preferences.dailyMaxMinutes / 2));
 }
 
 /** All that is due this week, and whatever the later weeks could not finish early and at ease. */

@@ -1,3 +1,4 @@
+import { PACE_SETTINGS } from '../records/studyPreferences';
 import { addDays, type PlainDate } from '../time/plainDate';
 import { HOUR } from '../time/units';
 import { dateAt, timeOf, wallTimeAt, type Clock } from '../time/zone';
@@ -15,7 +16,7 @@ export type Remedy =
   | { kind: 'extension'; until: PlainDate }
   | { kind: 'trim'; estimateMinutes: number };
 
-const EXTRA_MINUTES = [30, 60, 90, 120, 150, 180];
+const EXTRA_MINUTES = [15, 30, 60, 90, 120, 150, 180];
 const EXTRA_HOURS = [1, 2, 3];
 const EXTRA_DAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -37,7 +38,7 @@ function extended(situation: Situation, task: Task, until: PlainDate): Situation
   return { ...situation, tasks: tasks.sort(byUrgency) };
 }
 
-/** What would make a submission fit. Each is the smallest change of its kind that was seen to work. */
+/** What would make a submission fit. Each kind of change is tried in steps, smallest first. */
 export function remediesFor(submissionId: string, workload: Workload, clock: Clock): Remedy[] {
   const situation = situationOf(workload, clock);
   const own = earliestFinish(situation).find(({ task }) => task.submissionId === submissionId);
@@ -53,7 +54,9 @@ export function remediesFor(submissionId: string, workload: Workload, clock: Clo
   if (shortfalls.every((one) => one.submissionId !== submissionId))
     remedies.push({ kind: 'replan' });
 
-  const maximums = EXTRA_MINUTES.map((extra) => workload.preferences.dailyMaxMinutes + extra);
+  const maximums = EXTRA_MINUTES.map((extra) =>
+    Math.min(workload.preferences.dailyMaxMinutes + extra, PACE_SETTINGS.dailyMaxMinutes.max),
+  );
   const dailyMaxMinutes = maximums.find((maximum) => fitsIn(withDailyMax(situation, maximum)));
   if (dailyMaxMinutes) remedies.push({ kind: 'raiseMaximum', dailyMaxMinutes });
 

@@ -1,6 +1,7 @@
 import { object, type AnyObjectSchema } from 'yup';
 import { plainDate, wallTime } from '../records/fields';
 import { focusSessionEntity } from '../records/focusSession';
+import { formRule } from '../records/formRule';
 import { nullIfBlank } from '../text/blank';
 import { toInstant } from '../time/instant';
 import { addDays, isPlainDate, type PlainDate } from '../time/plainDate';
@@ -23,6 +24,10 @@ const MOST_DAYS_AHEAD = 366;
 /** The clock is read at each check, since a form can stay open for long. */
 export function sessionSchema(readClock: () => Clock): AnyObjectSchema {
   const { plannedMinutes, place } = focusSessionEntity.fields;
+  const startsAhead = ({ date, time }: SessionValues): boolean => {
+    const { now, zone } = readClock();
+    return !isPlainDate(date) || !isWallTime(time) || timeOf(date, time, zone) >= now + MINUTE;
+  };
   return object({
     date: plainDate('Date')
       .required('Pick a date')
@@ -33,11 +38,7 @@ export function sessionSchema(readClock: () => Clock): AnyObjectSchema {
       ),
     time: wallTime('Start time')
       .required('Pick a start time')
-      .test('future', 'The start must be at least 1 minute from now', (time, context) => {
-        const { date } = context.parent as SessionValues;
-        const { now, zone } = readClock();
-        return !isPlainDate(date) || !isWallTime(time) || timeOf(date, time, zone) >= now + MINUTE;
-      }),
+      .test(formRule('The start must be at least 1 minute from now', startsAhead)),
     minutes: plannedMinutes,
     place,
   });

@@ -3,6 +3,7 @@ import type { WallTime } from '../time/wallTime';
 import { defineEntity, type RecordFrom } from './entity';
 import { wallTime, wholeNumber } from './fields';
 import { focusSessionEntity, MAX_SESSION_MINUTES } from './focusSession';
+import { formRule } from './formRule';
 import { derivedId } from './ids';
 
 export const STUDY_PREFERENCES_ID = derivedId('studyPreferences');
@@ -10,15 +11,16 @@ export const STUDY_PREFERENCES_ID = derivedId('studyPreferences');
 /** As the end of a day's study hours, this is the midnight that closes the day. */
 export const MIDNIGHT: WallTime = '00:00';
 
+function isInOrder({ start, end }: Record<'start' | 'end', WallTime | null>): boolean {
+  return !start || !end || end === MIDNIGHT || start < end;
+}
+
 const dayHours = object({
   weekday: wholeNumber('Weekday', 1, 7).defined(),
   start: wallTime('Start').required('Pick a start time'),
   end: wallTime('End')
     .required('Pick an end time')
-    .test('order', 'The end must be after the start', (end, context) => {
-      const { start } = context.parent as { start: WallTime | null };
-      return !start || !end || end === MIDNIGHT || start < end;
-    }),
+    .test(formRule('The end must be after the start', isInOrder)),
 }).noUnknown();
 
 /** In minutes. */

@@ -1,31 +1,25 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatMinutes } from '@foredue/core/text/duration';
 import { useSessionForm, type SessionFormSubject } from '@/hooks/plan/useSessionForm';
+import { FormScreen } from '../forms/FormScreen';
 import { FormText } from '../forms/FormText';
+import { MinuteChips } from '../forms/MinuteChips';
 import { Button } from '../ui/Button';
-import { ChipChoice } from '../ui/ChipChoice';
-import { Screen } from '../ui/Screen';
 import { StartFields } from './StartFields';
 import { SubmissionChoice } from './SubmissionChoice';
 
-const DURATIONS = [15, 25, 45, 60].map((minutes) => ({
-  label: formatMinutes(minutes),
-  value: String(minutes),
-}));
+const USUAL_DURATIONS = [15, 25, 45, 60];
 
 export function SessionForm(subject: SessionFormSubject): ReactNode {
-  const { form, submit, isSaving, otherSessions, cancelSession } = useSessionForm(subject);
-  const { control } = form;
+  const { otherSessions, cancelSession, ...editor } = useSessionForm(subject);
+  const { control } = editor.form;
+  const [chosenId, typedMinutes] = useWatch({ control, name: ['submissionId', 'minutes'] });
   return (
-    <Screen title="Plan session" footer={<Button label="Save" busy={isSaving} onPress={submit} />}>
-      <Controller
-        control={control}
-        name="submissionId"
-        render={({ field: { value, onChange } }) => (
-          <SubmissionChoice value={value} onChange={onChange} />
-        )}
+    <FormScreen title="Plan session" editor={editor}>
+      <SubmissionChoice
+        value={chosenId}
+        onChange={(submissionId) => editor.change({ submissionId })}
       />
       <StartFields control={control} otherSessions={otherSessions} />
       <View className="gap-2">
@@ -35,17 +29,11 @@ export function SessionForm(subject: SessionFormSubject): ReactNode {
           label="Duration in minutes"
           inputMode="numeric"
         />
-        <Controller
-          control={control}
-          name="minutes"
-          render={({ field: { value, onChange } }) => (
-            <ChipChoice
-              name="Usual durations"
-              options={DURATIONS}
-              value={value}
-              onChange={onChange}
-            />
-          )}
+        <MinuteChips
+          name="Usual durations"
+          usual={USUAL_DURATIONS}
+          value={USUAL_DURATIONS.find((minutes) => minutes === Number(typedMinutes))}
+          onChange={(minutes) => editor.change({ minutes: String(minutes) })}
         />
       </View>
       <FormText
@@ -55,6 +43,6 @@ export function SessionForm(subject: SessionFormSubject): ReactNode {
         placeholder="Library, kitchen table…"
       />
       {subject.session && <Button kind="danger" label="Cancel session" onPress={cancelSession} />}
-    </Screen>
+    </FormScreen>
   );
 }

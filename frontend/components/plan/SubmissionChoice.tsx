@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { searchSubmissions } from '@foredue/core/submissions/search';
 import { joinFacts } from '@foredue/core/text/facts';
 import { useRecord } from '@/hooks/records/useRecord';
 import { formatWhen } from '@/services/device/dateFormats';
@@ -23,9 +24,7 @@ function Options({ onChange }: Pick<Props, 'onChange'>): ReactNode {
   const open = useAppSelector(selectOpenSubmissions);
   const today = useAppSelector(selectToday);
   const [typed, setTyped] = useState('');
-  const matches = open.filter(({ title }) =>
-    title.toLowerCase().includes(typed.trim().toLowerCase()),
-  );
+  const matches = searchSubmissions(open, { query: typed, subject: null });
   return (
     <>
       {open.length > MOST_LISTED && (

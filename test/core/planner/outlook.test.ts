@@ -76,7 +76,7 @@ describe('the day to start by', () => {
 
   test('is not given for work that is done, deleted, overdue, undated or years away', () => {
     const done = work('Done', 14, 30, { status: 'done' });
-    const thesis = work('Thesis', null, 6000, { dueAt: '9999-12-31' });
+    const thesis = work('Thesis', null, 6000, { dueAt: '2999-12-31' });
     expect(
       outlookOf(
         having(

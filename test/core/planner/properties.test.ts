@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { mendFor } from '@foredue/core/planner/mend';
 import { outlookFor } from '@foredue/core/planner/outlook';
 import { planWeek } from '@foredue/core/planner/planWeek';
+import { remediesFor } from '@foredue/core/planner/remedies';
 import { addDays } from '@foredue/core/time/plainDate';
 import { timeOf, todayOf } from '@foredue/core/time/zone';
 import { coversAllWork, minutesUncovered, rulesBroken } from '../../fixtures/planner/rules';
@@ -53,6 +54,15 @@ describe('in any zone, across clock changes', () => {
           minutesUncovered(submission, [...workload.sessions, ...added]),
         );
       }
+    }));
+
+  test('work that is cut down as advised fits', () =>
+    forAll(schoolWeeks, ({ workload, clock }) => {
+      const [id] = [...outlookFor(workload, clock)].find(([, { kind }]) => kind === 'short') ?? [];
+      const trim = id && remediesFor(id, workload, clock).find(({ kind }) => kind === 'trim');
+      fc.pre(Boolean(trim));
+      const cut = { ...workload.submissions.get(id), estimateMinutes: trim.estimateMinutes };
+      expect(outlookFor(withSubmission(workload, cut), clock).get(id)?.kind).not.toBe('short');
     }));
 
   test('everything still fits for a student who waits until the first start-by day', () =>

@@ -17,7 +17,7 @@ describe('a session planned by hand', () => {
     [{ time: '12:00' }, 'The start must be at least 1 minute from now'],
     [{ time: null }, 'Pick a start time'],
     [{ date: null }, 'Pick a date'],
-    [{ date: '9999-12-31' }, 'Pick a date within the next year'],
+    [{ date: '2028-01-13' }, 'Pick a date within the next year'],
     [{ place: 'x'.repeat(61) }, 'Place can have at most 60 characters'],
     ...['', '0', '241', '2.5', 'ten'].map((minutes) => [
       { minutes },

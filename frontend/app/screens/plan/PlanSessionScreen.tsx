@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { SessionForm } from '@/components/plan/SessionForm';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { Missing } from '@/components/ui/Missing';
 import { useRecord } from '@/hooks/records/useRecord';
 
 export default function PlanSessionScreen({ route }: ScreenProps<'PlanSession'>): ReactNode {
@@ -11,16 +10,7 @@ export default function PlanSessionScreen({ route }: ScreenProps<'PlanSession'>)
   // As it was on opening, so that the form outlives its cancellation.
   const [session] = useState(useRecord('focusSession', sessionId));
 
-  if (sessionId !== undefined && session?.state !== 'planned') {
-    return (
-      <Screen title="Plan session">
-        <EmptyState
-          icon="calendar-outline"
-          title="This session is no longer planned"
-          detail="It was started or cancelled."
-        />
-      </Screen>
-    );
-  }
+  if (sessionId !== undefined && session?.state !== 'planned')
+    return <Missing kind="Planned session" />;
   return <SessionForm session={session} submissionId={submission?.id} />;
 }

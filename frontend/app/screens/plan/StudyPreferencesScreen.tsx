@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { FormText } from '@/components/forms/FormText';
 import { PaceFields } from '@/components/plan/PaceFields';
 import { StudyHoursFields } from '@/components/plan/StudyHoursFields';
-import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
-import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { usePreferencesForm } from '@/hooks/plan/usePreferencesForm';
 
 export default function StudyPreferencesScreen(): ReactNode {
-  const { form, submit, isSaving } = usePreferencesForm();
+  const editor = usePreferencesForm();
+  const { form } = editor;
   return (
-    <Screen
-      title="Study preferences"
-      footer={<Button label="Save" busy={isSaving} onPress={submit} />}
-    >
+    <FormScreen title="Study preferences" editor={editor}>
       <PaceFields control={form.control} />
       <FormText
         control={form.control}
@@ -26,6 +23,6 @@ export default function StudyPreferencesScreen(): ReactNode {
         <Hint>Foredue plans only within these hours, and around your classes.</Hint>
         <StudyHoursFields form={form} />
       </Section>
-    </Screen>
+    </FormScreen>
   );
 }
