@@ -21,7 +21,7 @@ type Candidates = { [K in Kind]-?: NonNullable<Phrases[K]>[] };
 
 const NEXT_CLASS_WORDS = /\bnext +(?:class|lesson|lecture)\b/g;
 const DUE_LEAD_IN =
-  /(?:\b(?:due|deadline):? )?(?:\b(?:by|on|for|at|before|until|till|in) |@ ?)?(?:\bthe )?$/;
+  /(?:\b(?:due|deadline):? )?(?:\b(?:by|on|for|at|before|until|till) |@ ?)?(?:\bthe )?$/;
 const LEAD_INS: Record<Kind, RegExp> = {
   day: DUE_LEAD_IN,
   time: DUE_LEAD_IN,
@@ -32,7 +32,7 @@ const LEAD_INS: Record<Kind, RegExp> = {
 function isTitleDay(line: string, { start, end }: Span): boolean {
   return (
     /\bthe s(?:un|at)$/.test(line.slice(0, end)) ||
-    /(?:\b(?:from|of|about|since|x) |[+=×÷*] ?)$/.test(line.slice(0, start)) ||
+    /(?:\b(?:from|of|about|since|every|x) |[+=×÷*] ?)$/.test(line.slice(0, start)) ||
     /^['’-][a-z]/.test(line.slice(end))
   );
 }
@@ -42,6 +42,7 @@ function findCandidates(line: string, clock: Clock, isDayFirst: boolean): Candid
   const durations = findDurations(line);
   const isDelay = ({ start }: Span): boolean => /\bin $/.test(line.slice(0, start));
   const delays = durations.filter((phrase) => isDelay(phrase) && phrase.value * MINUTE < DAY);
+  // A bare number stays readable, since the "20" of "at 20 jan" is not a time after all.
   const clockTimes = times.filter(({ start, end }) => /\D/.test(line.slice(start, end)));
   const rest = cover(line, [...clockTimes, ...durations], HIDDEN);
 
@@ -58,6 +59,7 @@ function findCandidates(line: string, clock: Clock, isDayFirst: boolean): Candid
       ...times,
       ...delays.map((delay) => ({
         ...delay,
+        start: delay.start - 'in '.length,
         value: wallTimeAt(clock.now + delay.value * MINUTE, clock.zone),
       })),
     ],

@@ -49,16 +49,16 @@ test('the weekly goal is changed in Insights, and syncs', async ({ page, backend
   await expect(page.getByRole('img', { name: '95% of your goal' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Weekly goal' }).click();
-  await tap(page, 'Lower time each week');
+  await tap(page, 'Lower each week');
   await expectAccessible(page);
   await tap(page, 'Save');
-  await expect(text(page, 'You reached the week’s 4 h')).toBeVisible();
+  await expect(text(page, 'You reached the week’s 4 h 30 min')).toBeVisible();
   await expect
     .poll(() => account.records('studyPreferences'))
-    .toMatchObject([{ weeklyGoalMinutes: 240 }]);
+    .toMatchObject([{ weeklyGoalMinutes: 270 }]);
 
   await choose(page, 'Month');
-  await expect(text(page, '17 h 45 min of the month’s 18 h')).toBeVisible();
+  await expect(text(page, '17 h 45 min of the month’s 20 h')).toBeVisible();
   await expectAccessible(page);
 });
 

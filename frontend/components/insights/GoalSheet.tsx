@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { STUDY_PREFERENCES_ID } from '@foredue/core/records/studyPreferences';
+import { PACE_SETTINGS, STUDY_PREFERENCES_ID } from '@foredue/core/records/studyPreferences';
 import { formatMinutes } from '@foredue/core/text/duration';
 import { useSave } from '@/hooks/records/useSave';
 import { useAppSelector } from '@/store/hooks';
@@ -9,8 +9,6 @@ import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { StepperRow } from '../ui/StepperRow';
 import { Text } from '../ui/Text';
-
-const GOAL_MINUTES = { min: 60, max: 6000, step: 60 };
 
 export function GoalSheet({ onClose }: { onClose: () => void }): ReactNode {
   const save = useSave();
@@ -26,11 +24,12 @@ export function GoalSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet title="Weekly goal" onClose={onClose}>
       <View className="-mx-4">
         <StepperRow
-          label="Time each week"
+          {...PACE_SETTINGS.weeklyGoalMinutes}
+          label="Each week"
           value={minutes}
           onChange={setMinutes}
-          format={formatMinutes}
-          {...GOAL_MINUTES}
+          // Short, so that the buttons hardly move under a tapping thumb.
+          format={(value) => `${Number((value / 60).toFixed(1))} h`}
         />
       </View>
       <Text variant="small" tone="quiet">

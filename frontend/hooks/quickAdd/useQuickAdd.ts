@@ -45,7 +45,7 @@ export function useQuickAdd(
             fields: { ...fields, status: 'open', source: 'manual' },
           },
         ],
-        `Added “${fields.title}”`,
+        `Added: ${fields.title}`,
       ),
     );
   }
