@@ -14,7 +14,7 @@ const BEHIND = `select 1 from records join users on users.id = user_id
   limit 1`;
 
 /** A backend with Google Tasks behind it, and a clock that `skip` puts forward. */
-export async function startWithGoogleTasks() {
+export async function startWithGoogleTasks(backendOptions = {}) {
   const logins = [];
   const google = await startGoogle(undefined, logins);
   const tasks = await startGoogleTasks(google);
@@ -24,12 +24,12 @@ export async function startWithGoogleTasks() {
     endpoints: { googleTasks: tasks.endpoint },
     now: () => Date.now() + skipped,
   };
-  const backend = await startTestBackend(options);
+  const backend = await startTestBackend({ ...options, ...backendOptions });
 
   /** A new student with a Google login of their own, not yet connected. */
   async function aStudent() {
     const login = `login-${logins.length}`;
-    logins.push({ id: login });
+    logins.push({ id: login, name: login, hint: '' });
     const device = await backend.signIn();
     const account = tasks.account(login);
     const [myTasks, school] = account.lists.values();

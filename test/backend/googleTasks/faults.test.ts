@@ -1,5 +1,5 @@
 import { afterAll, afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { MINUTE } from '@foredue/core/time/units';
+import { HOUR, MINUTE } from '@foredue/core/time/units';
 import { startTestBackend } from '../../harness/backend';
 import { deletionOf, editOf, newSubmission } from '../../harness/changes';
 import { startWithGoogleTasks } from '../../harness/googleTasks';
@@ -88,15 +88,23 @@ test('one task that Google turns down does not hold up the rest', async () => {
   expect(student.tasks()).toMatchObject([{ title: 'Poster' }, { title: 'Essay draft' }]);
 });
 
-test('two backends on one database send each task once', async () => {
+test('two backends on one database send each change once, scheduled or not', async () => {
   const second = await startTestBackend({ ...options, database: backend.database });
   onTestFinished(second.stop);
   const student = await aPushingStudent();
+  const dueAt = '2027-01-19T23:00:00.000Z';
   const devices = [student, second.device(student)];
-  for (let n = 0; n < 40; n++) await devices[n % 2].push([newSubmission({ title: `Sheet ${n}` })]);
+  for (let n = 0; n < 40; n++)
+    await devices[n % 2].push([newSubmission({ title: `Sheet ${n}`, dueAt })]);
   await student.pushed();
   expect(new Set(student.tasks().map(({ title }) => title)).size).toBe(40);
-  expect(tasks.calls).toEqual(Array(40).fill('POST'));
+  expect(tasks.calls.splice(0)).toEqual(Array(40).fill('POST'));
+
+  await student.push([], 'Asia/Tokyo');
+  skip(6 * HOUR);
+  await Promise.all([backend, second].map(({ runJob }) => runJob('queueGooglePushes')));
+  await student.pushed();
+  expect(tasks.calls).toEqual(Array(40).fill('PATCH'));
 });
 
 test.each([

@@ -5,8 +5,8 @@ import { planRestore } from '@foredue/core/backup/restore';
 import { writeBackup } from '@foredue/core/backup/writeBackup';
 import { merge } from '@foredue/core/sync/merge';
 import { readChange } from '@foredue/core/sync/readChange';
+import { essay, SAVED, term } from '../../fixtures/backedUpTerm';
 import { applyEdits, holding } from '../../fixtures/heldRecords';
-import { essay, SAVED, term } from './term';
 
 const { text } = writeBackup(holding(term), SAVED);
 const fileWith = (parts) => JSON.stringify({ ...JSON.parse(text), ...parts });

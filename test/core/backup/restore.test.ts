@@ -8,9 +8,9 @@ import { TIMETABLE_CONFIG_ID } from '@foredue/core/records/timetableConfig';
 import { merge } from '@foredue/core/sync/merge';
 import { toInstant } from '@foredue/core/time/instant';
 import { DAY, MINUTE } from '@foredue/core/time/units';
+import { essay, made, SAVED, term } from '../../fixtures/backedUpTerm';
 import { applyEdits, holding } from '../../fixtures/heldRecords';
 import { aRecord, aSession, aSubmission } from '../../fixtures/records';
-import { essay, made, SAVED, term } from './term';
 
 const NOW = SAVED.now + 30 * DAY;
 const LATER = toInstant(SAVED.now + DAY);
