@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Client } from 'pg';
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startInbox } from '../../../dev/standins/inbox';
@@ -99,6 +100,25 @@ test('the backend outlives a database outage, and its jobs run again', async () 
       ),
     ).toEqual([]),
   );
+});
+
+test('jobs carry on after the database goes away in the middle of one', async () => {
+  await startServer();
+  const addJob = () => database.query(`select (graphile_worker.add_job('deleteExpired')).id`);
+  const jobsWhere = (condition) =>
+    database.query(`select from graphile_worker.jobs where ${condition}`);
+  const blocker = new Client(database.url).on('error', () => undefined);
+  await blocker.connect();
+  await blocker.query('begin; lock table sign_in_links');
+  const [stalled] = await addJob();
+  await eventually(async () =>
+    expect(await jobsWhere(`id = ${stalled.id} and attempts = 1`)).toHaveLength(1),
+  );
+
+  await database.duringOutage(() => setTimeout(500));
+
+  const [next] = await addJob();
+  await eventually(async () => expect(await jobsWhere(`id = ${next.id}`)).toEqual([]));
 });
 
 test('a backend told to stop finishes the batch in hand first', async () => {
