@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { startApp } from '@/app/startApp';
 import { deviceServices } from '@/services/deviceServices';
+import { fillEmptyTrial } from './fillEmptyTrial';
 
 /** A phone reaches the backend on the computer that serves it the app. */
 function backendUrl(): string {
@@ -10,4 +11,5 @@ function backendUrl(): string {
   return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
-startApp(deviceServices(backendUrl()));
+const store = startApp(deviceServices(backendUrl()));
+if (process.env.EXPO_PUBLIC_SAMPLE_TERM) fillEmptyTrial(store);
