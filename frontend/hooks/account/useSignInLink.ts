@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -23,6 +24,7 @@ const INCOMPLETE = { problem: 'This link is incomplete, send a new one' };
 
 export function useSignInLink(): SignInLink {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const signOut = useSignOut();
   const signedInAs = useAppSelector(selectSignedIn)?.user;
   const token = useLinkingURL()?.match(/#token=([\w-]+)/)?.[1];
@@ -46,6 +48,8 @@ export function useSignInLink(): SignInLink {
   const proceed = useTask(async () => {
     const isSameAccount = outcome && 'email' in outcome && outcome.email === signedInAs?.email;
     if (token && (isSameAccount || (await signOut()))) await dispatch(signInByMail({ token }));
+    // Any other sign-in changes the owner, which closes this screen.
+    if (isSameAccount && navigation.isFocused()) navigation.goBack();
   });
 
   return {
