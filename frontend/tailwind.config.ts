@@ -2,6 +2,7 @@ import path from 'node:path';
 // @ts-expect-error NativeWind ships an empty declaration file for its preset.
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
+import defaultTheme from 'tailwindcss/defaultTheme';
 import { FONTS, PALETTES } from './theme/tokens';
 
 export default {
@@ -15,6 +16,13 @@ export default {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(PALETTES.dark).map((role) => [role, `var(--${role})`])),
     },
+    // In px rather than rem, so that large text in a browser leaves the layout alone, as on a phone.
+    spacing: Object.fromEntries(
+      Object.entries(defaultTheme.spacing).map(([step, size]) => [
+        step,
+        size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+      ]),
+    ),
     extend: {
       fontFamily: Object.fromEntries(
         Object.entries(FONTS).map(([weight, family]) => [

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { browserTextScale } from '@/theme/browserTextScale';
 import { RADIUS } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Field, type FieldProps } from './Field';
@@ -26,7 +27,7 @@ export function TextField({ label, error, hideLabel, ...input }: TextFieldProps)
           keyboardAppearance={mode}
           placeholderTextColor={colors.quiet}
           outlineStyle={{ borderRadius: RADIUS.field, backgroundColor: colors.card }}
-          style={input.multiline ? undefined : { height: 52 }}
+          style={{ fontSize: 16 * browserTextScale, height: input.multiline ? undefined : 52 }}
           contentStyle={input.multiline && { minHeight: 104, paddingTop: 14, paddingBottom: 14 }}
         />
       </View>

@@ -26,6 +26,8 @@ export function SubmissionList({ submissions, status, search }: HomeList): React
   return (
     <FlashList
       ref={list}
+      // With no rows to focus, this is the keyboard's only way to scroll.
+      tabIndex={submissions.length === 0 ? 0 : undefined}
       data={submissions}
       renderItem={renderRow}
       keyExtractor={idOf}

@@ -14,7 +14,7 @@ export function Countdown({
   ink: string;
 }): ReactNode {
   const time = formatCountdown(useSecondsLeft(msLeftAt));
-  const fontSize = Math.min(LARGEST_DIGITS, (useWindowDimensions().width * 1.5) / time.length);
+  const fontSize = Math.min(LARGEST_DIGITS, (useWindowDimensions().width * 1.35) / time.length);
 
   return (
     <View role="timer" accessible aria-label={`${time} left`} className="flex-row justify-center">

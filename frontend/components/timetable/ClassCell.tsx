@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { shortName } from '@foredue/core/subjects/shortName';
 import type { GridCell } from '@foredue/core/timetable/weekView';
+import { MAX_GRID_TEXT_SCALE } from '@/hooks/timetable/useGridSize';
 import { inkOn } from '@/theme/subjectColors';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from '../ui/Text';
@@ -15,8 +16,6 @@ interface Props {
   isOff: boolean;
   onPress: () => void;
 }
-
-const MAX_TEXT_SCALE = 1.3;
 
 export function ClassCell({ cell, letters, isOff, onPress }: Props): ReactNode {
   const { slot, joinsAbove, joinsBelow, due } = cell;
@@ -33,7 +32,7 @@ export function ClassCell({ cell, letters, isOff, onPress }: Props): ReactNode {
 
   const fill = isOff ? colors.raised : slot.color;
   const line = {
-    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    maxFontSizeMultiplier: MAX_GRID_TEXT_SCALE,
     className: 'max-w-full text-center',
     style: { color: inkOn(fill) },
   };

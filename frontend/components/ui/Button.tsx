@@ -49,7 +49,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 ${size} ${fill} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 ${size} ${fill} ${className}`}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!busy && icon && <Icon name={icon} size={compact ? 18 : 20} tone={tone} />}

@@ -14,7 +14,7 @@ interface Props {
 
 export function EmptyState({ icon, title, detail, level, children }: Props): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-3 px-4 py-10">
+    <View className="grow items-center justify-center gap-3 px-6 py-10">
       <View className="mb-2 h-20 w-20 items-center justify-center rounded-full bg-card">
         <Icon name={icon} size={36} tone="accent" />
       </View>

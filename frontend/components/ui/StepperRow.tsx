@@ -23,31 +23,29 @@ export function StepperRow({
   format,
 }: Props): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-4 py-2">
-      <Text>{label}</Text>
-      <View className="ml-auto flex-row items-center gap-2">
-        <IconButton
-          kind="secondary"
-          icon="remove"
-          name={`Lower ${label.toLowerCase()}`}
-          disabled={value <= min}
-          onPress={() => onChange(Math.max(min, value - step))}
-        />
-        <Text
-          variant="strong"
-          aria-live="polite"
-          className={`text-center ${format ? 'min-w-24' : 'min-w-8'}`}
-        >
+    <View className="flex-row items-center gap-2 px-4 py-3">
+      <View className="flex-1">
+        <Text variant="small" tone="quiet">
+          {label}
+        </Text>
+        <Text variant="strong" aria-live="polite">
           {format?.(value) ?? value}
         </Text>
-        <IconButton
-          kind="secondary"
-          icon="add"
-          name={`Raise ${label.toLowerCase()}`}
-          disabled={value >= max}
-          onPress={() => onChange(Math.min(max, value + step))}
-        />
       </View>
+      <IconButton
+        kind="secondary"
+        icon="remove"
+        name={`Lower ${label.toLowerCase()}`}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <IconButton
+        kind="secondary"
+        icon="add"
+        name={`Raise ${label.toLowerCase()}`}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { browserTextScale } from '@/theme/browserTextScale';
 
 const VARIANTS = {
   title: 'font-bold text-3xl leading-10',
@@ -41,11 +42,14 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const heading = level && { role: 'heading' as const, 'aria-level': level };
+  // react-native-web ignores the limit, so the text is zoomed back down to it.
+  const zoom = (props.maxFontSizeMultiplier ?? Infinity) / browserTextScale;
   return (
     <NativeText
       {...heading}
       {...props}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      style={zoom < 1 ? [props.style, { zoom } as TextStyle] : props.style}
+      className={`web:min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
     />
   );
 }
