@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const rootDir = fileURLToPath(new URL('..', import.meta.url));
@@ -29,6 +30,8 @@ export default {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/phone/stylesheet.ts',
       '^@/(.*)$': '<rootDir>/frontend/$1',
+      // React Native's resolver for jest ignores a package's `exports`.
+      '^chrono-node/en$': createRequire(import.meta.url).resolve('chrono-node/en'),
     },
     transform: {
       '\\.[jt]sx?$': [

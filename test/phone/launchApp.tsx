@@ -55,3 +55,11 @@ export const setClock = (local) =>
   jest.useFakeTimers({ now: new Date(local), doNotFake: ['nextTick', 'queueMicrotask'] });
 
 export const letTimePass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** From Home. `chips` are tapped before saving. */
+export async function addSubmission(title, ...chips) {
+  await tap('Add submission');
+  await type('Title', title);
+  for (const name of [...chips, 'Save']) await tap(name);
+  await screen.findByRole('checkbox', { name: `Done: ${title}` });
+}

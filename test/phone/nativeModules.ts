@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -44,6 +45,11 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `foredue://${path}`,
   useLinkingURL: jest.fn(() => null),
 }));
+
+// Android's picker dialogs. A test says what the next one answers.
+const dialog = { open: jest.fn() };
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+  NativeModules[`RNC${name}Picker`] = dialog;
 
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => AsyncStorage.clear());
