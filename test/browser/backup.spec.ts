@@ -5,7 +5,7 @@ import { holding } from '../fixtures/heldRecords';
 import { deletionOf, newSubmission } from '../harness/changes';
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { button, openSignedIn, startTrial, tap, text } from './student';
+import { button, chooseFile, openSignedIn, startTrial, tap, text } from './student';
 
 const aFile = (content) => ({
   name: 'backup.json',
@@ -13,13 +13,7 @@ const aFile = (content) => ({
   buffer: Buffer.from(content),
 });
 
-async function chooseFile(page, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(page, 'Choose a backup'),
-  ]);
-  await chooser.setFiles(file);
-}
+const chooseBackup = (page, file) => chooseFile(page, 'Choose a backup', file);
 
 async function saveBackup(page) {
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save a backup')]);
@@ -38,7 +32,7 @@ test('a trial restores every kind of record once, offline, and saves them again'
   await expect(button(page, 'Save a backup')).toBeDisabled();
 
   await context.setOffline(true);
-  await chooseFile(page, file);
+  await chooseBackup(page, file);
   await expect(page.getByRole('dialog')).toContainText('1 submission, 1 step');
   await expectAccessible(page);
   await tap(page, 'Restore');
@@ -47,7 +41,7 @@ test('a trial restores every kind of record once, offline, and saves them again'
   await context.setOffline(false);
   await page.reload();
   expect(JSON.parse(await saveBackup(page)).records).toEqual(term);
-  await chooseFile(page, file);
+  await chooseBackup(page, file);
   await expect(text(page, 'Nothing to restore')).toBeVisible();
   await expect(button(page, 'Restore')).toBeDisabled();
 });
@@ -61,7 +55,7 @@ test('work deleted by mistake is brought back, on the server too', async ({ page
 
   await student.push([deletionOf(essay)]);
   await page.reload();
-  await chooseFile(page, aFile(saved));
+  await chooseBackup(page, aFile(saved));
   await page.getByRole('switch', { name: 'Bring back what you deleted since' }).check();
   await tap(page, 'Restore');
   await expect.poll(() => student.records()).toMatchObject([{ deleted: false }]);
@@ -80,7 +74,7 @@ test('a damaged, newer or oversized file is refused with the reason', async ({ p
     [aFile(whole.replace('"format": 1', '"format": 2')), 'newer version of Foredue'],
     [huge, 'The limit is 50 MB'],
   ]) {
-    await chooseFile(page, file);
+    await chooseBackup(page, file);
     await expect(page.getByRole('alert')).toContainText(reason);
   }
   await expect(text(page, 'There is nothing to save yet.')).toBeVisible();

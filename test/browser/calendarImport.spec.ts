@@ -1,7 +1,7 @@
 import { aCalendar, aMoodleEvent } from '../fixtures/calendars';
 import { expectAccessible } from './accessibility';
 import { expect, test } from './fixtures';
-import { button, expectHome, openTab, startTrial, tap, text } from './student';
+import { button, chooseCalendar, expectHome, openTab, startTrial, tap, text } from './student';
 
 const termCalendar = (essayDue = '20270120T120000Z') =>
   aCalendar(
@@ -9,14 +9,6 @@ const termCalendar = (essayDue = '20270120T120000Z') =>
     aMoodleEvent(2, 'Quiz opens', '20270118T120000Z'),
     aMoodleEvent(3, 'Final project is due', '20270601T120000Z'),
   );
-
-async function chooseFile(page, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, /^Choose (another )?file$/);
-  await (
-    await chooser
-  ).setFiles({ name: 'term.ics', mimeType: 'text/calendar', buffer: Buffer.from(content) });
-}
 
 async function openImport(page) {
   await openTab(page, 'Settings');
@@ -32,7 +24,7 @@ test.beforeEach(async ({ page }) => {
 test('the trial previews a file and imports it, and a newer export only updates', async ({
   page,
 }) => {
-  await chooseFile(page, termCalendar());
+  await chooseCalendar(page, termCalendar());
   await expect(text(page, '1 to add')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Import');
@@ -40,9 +32,9 @@ test('the trial previews a file and imports it, and a newer export only updates'
   await expect(text(page, '9 days')).toBeVisible();
 
   await openImport(page);
-  await chooseFile(page, termCalendar());
+  await chooseCalendar(page, termCalendar());
   await expect(text(page, 'Nothing new to import')).toBeVisible();
-  await chooseFile(page, termCalendar('20270122T120000Z'));
+  await chooseCalendar(page, termCalendar('20270122T120000Z'));
   await expect(text(page, '1 to update')).toBeVisible();
   await tap(page, 'Import');
   await expect(text(page, '11 days')).toBeVisible();
@@ -50,8 +42,8 @@ test('the trial previews a file and imports it, and a newer export only updates'
 });
 
 test('a file that is not a calendar is explained, and can’t be imported', async ({ page }) => {
-  await chooseFile(page, termCalendar());
-  await chooseFile(page, '<html>Please log in</html>');
+  await chooseCalendar(page, termCalendar());
+  await chooseCalendar(page, '<html>Please log in</html>');
   await expect(text(page, /web page/)).toBeVisible();
   await expect(button(page, 'Import')).toBeHidden();
   await expectAccessible(page);

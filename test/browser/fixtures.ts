@@ -1,14 +1,32 @@
-import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
+import { startSchoolStandIn } from '../../dev/standins/school/server';
 import { startTestBackend } from '../harness/backend';
+import { WEB_ROOT } from './webRoot';
 
-export const WEB_ROOT = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
+const serverClock = { heldAt: undefined };
 
-/** The built app, served by the real backend. A spec that needs stand-ins overrides `backend`. */
+/** The built app, served by the real backend, with a stand-in school beside it. */
 export const test = base.extend({
-  backend: [
+  /** Set its `heldAt` to stop the backend's clock at that time until the test ends. */
+  async serverClock({}, provide) {
+    await provide(serverClock);
+    serverClock.heldAt = undefined;
+  },
+  standIn: [
     async ({}, provide) => {
-      const backend = await startTestBackend({ webRoot: WEB_ROOT });
+      const standIn = await startSchoolStandIn();
+      await provide(standIn);
+      await standIn.stop();
+    },
+    { scope: 'worker' },
+  ],
+  backend: [
+    async ({ standIn }, provide) => {
+      const backend = await startTestBackend({
+        webRoot: WEB_ROOT,
+        env: { TRUSTED_SCHOOL_HOSTS: standIn.host },
+        now: () => serverClock.heldAt ?? Date.now(),
+      });
       await provide(backend);
       await backend.stop();
     },

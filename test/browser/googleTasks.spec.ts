@@ -1,8 +1,9 @@
 import { newSubmission } from '../harness/changes';
 import { startWithGoogleTasks } from '../harness/googleTasks';
 import { expectAccessible } from './accessibility';
-import { test as base, expect, WEB_ROOT } from './fixtures';
+import { test as base, expect } from './fixtures';
 import { button, choose, field, openSignedIn, tap } from './student';
+import { WEB_ROOT } from './webRoot';
 
 const test = base.extend({
   google: [

@@ -1,32 +1,11 @@
 import { CANVAS_TOKENS } from '../../dev/standins/school/sampleSchool';
-import { startSchoolStandIn } from '../../dev/standins/school/server';
-import { startTestBackend } from '../harness/backend';
 import { aChange } from '../harness/changes';
 import { aCourse, anAssignment, resetSchool } from '../harness/school';
 import { expectAccessible } from './accessibility';
-import { test as base, expect, WEB_ROOT } from './fixtures';
+import { test as base, expect } from './fixtures';
 import { button, field, openSignedIn, startTrial, tap, text } from './student';
 
 const test = base.extend({
-  standIn: [
-    async ({}, provide) => {
-      const standIn = await startSchoolStandIn();
-      await provide(standIn);
-      await standIn.stop();
-    },
-    { scope: 'worker' },
-  ],
-  backend: [
-    async ({ standIn }, provide) => {
-      const backend = await startTestBackend({
-        webRoot: WEB_ROOT,
-        env: { TRUSTED_SCHOOL_HOSTS: standIn.host },
-      });
-      await provide(backend);
-      await backend.stop();
-    },
-    { scope: 'worker' },
-  ],
   async student({ page, backend, standIn }, provide) {
     resetSchool(standIn, aCourse([anAssignment()]));
     const student = await backend.signIn();

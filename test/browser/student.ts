@@ -27,3 +27,93 @@ export async function openSignedIn(page, { token, user }, path = '/') {
   );
   await page.goto(path);
 }
+
+export const row = (page, title) =>
+  page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
+export const tick = (page, title) =>
+  page
+    .getByRole('checkbox', { name: `Done: ${title}` })
+    .first()
+    .click();
+
+export async function fillIn(page, fields) {
+  for (const [label, value] of Object.entries(fields)) await field(page, label).fill(value);
+}
+
+/** From Home. `chips` are tapped in order after the fields are filled. */
+export async function addSubmission(page, fields, chips = []) {
+  await tap(page, 'Add submission');
+  await fillIn(page, fields);
+  for (const chip of chips) await tap(page, chip);
+  await tap(page, 'Save');
+  await expect(row(page, fields.Title).first()).toBeVisible();
+}
+
+/** From the timetable, in a cell such as "Tuesday, period 2". */
+export async function addClass(page, cell, fields, week?) {
+  await tap(page, `Add class: ${cell}`);
+  await fillIn(page, fields);
+  if (week) await choose(page, week);
+  await tap(page, 'Save');
+  await expect(button(page, `${fields.Subject}, ${cell}`)).toBeVisible();
+}
+
+/** A Monday in the past, since the server caps stamps from the future. */
+export const MONDAY_MORNING = new Date('2026-11-02T09:00:00Z');
+
+export async function startTrialOnMonday(page) {
+  await page.clock.install({ time: MONDAY_MORNING });
+  await startTrial(page);
+}
+
+export const setHidden = (page, isHidden) =>
+  page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isHidden ? 'hidden' : 'visible',
+  );
+
+export const untilInstalled = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+export const shownNotices = (page) =>
+  page.evaluate(async () => {
+    const notices = await (await navigator.serviceWorker.ready).getNotifications();
+    return notices.map(({ title, body }) => `${title}: ${body}`);
+  });
+
+export async function chooseFile(page, opener, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, opener)]);
+  await chooser.setFiles(file);
+}
+
+export async function quickAdd(page, line) {
+  await field(page, 'Quick add').fill(line);
+  await page.keyboard.press('Enter');
+}
+
+/** Opens the app afresh at a later time. The page's clock must be installed. */
+export async function returnAt(page, time, path = '/') {
+  await page.goto('about:blank');
+  await page.clock.setSystemTime(time);
+  await page.goto(path);
+}
+
+/** From Plan: runs today's session for a submission to its end, and answers the completion card. */
+export async function workThrough(page, title, minutes, answer) {
+  await tap(page, new RegExp(`^Start ${title}, Today`));
+  await expect(button(page, 'Pause')).toBeVisible();
+  await page.clock.fastForward(minutes * 60_000);
+  await expect(text(page, `${minutes} focused minutes`)).toBeVisible();
+  await tap(page, answer);
+  await expect(button(page, 'Plan my week')).toBeVisible();
+}
+
+export const chooseCalendar = (page, content) =>
+  chooseFile(page, /^Choose (another )?file$/, {
+    name: 'term.ics',
+    mimeType: 'text/calendar',
+    buffer: Buffer.from(content),
+  });
