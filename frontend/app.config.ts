@@ -52,6 +52,7 @@ export default function appConfig({ projectRoot }: { projectRoot: string }): Exp
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
+    experiments: { reactCompiler: true },
     web: { output: 'single', favicon: asset('logo.png'), themeColor: page },
     plugins: [
       ['expo-splash-screen', { image: asset('logo.png'), imageWidth: 112, backgroundColor: page }],

@@ -18,6 +18,15 @@ const NEED_TRANSFORMING = [
   'uuid',
 ];
 
+const asMetroWould = (caller) => [
+  'babel-jest',
+  {
+    configFile: `${rootDir}/frontend/babel.config.js`,
+    plugins: ['dynamic-import-node'],
+    caller: { name: 'metro', bundler: 'metro', ...caller },
+  },
+];
+
 export default {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
@@ -34,14 +43,8 @@ export default {
       '^chrono-node/en$': createRequire(import.meta.url).resolve('chrono-node/en'),
     },
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          configFile: `${rootDir}/frontend/babel.config.js`,
-          plugins: ['dynamic-import-node'],
-          caller: { name: 'metro', bundler: 'metro', platform },
-        },
-      ],
+      'node_modules/.+\\.[jt]sx?$': asMetroWould({ platform }),
+      '\\.[jt]sx?$': asMetroWould({ platform, supportsReactCompiler: true }),
     },
     transformIgnorePatterns: [`node_modules/(?!${NEED_TRANSFORMING.join('|')})`],
   })),

@@ -4,17 +4,14 @@ import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Breakdown } from '@/components/feedback/Breakdown';
-import { ConfirmationBar } from '@/components/feedback/ConfirmationBar';
+import { Feedback } from '@/components/feedback/Feedback';
 import { QuestionProvider } from '@/components/feedback/QuestionProvider';
-import { deferred } from '@/components/navigation/deferred';
 import { reportFailure } from '@/store/feedback/thunks';
 import type { AppStore } from '@/store/store';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { Launch } from './Launch';
 import { Navigation } from './navigation/Navigation';
 import { PlatformShell } from './PlatformShell';
-
-const ErrorToast = deferred(() => import('@/components/feedback/ErrorToast'));
 
 export function App({ store }: { store: AppStore }): ReactNode {
   // After a breakdown, the screen that caused it is not opened again.
@@ -34,8 +31,7 @@ export function App({ store }: { store: AppStore }): ReactNode {
                   <QuestionProvider>
                     <Navigation startsOnHome={hasBrokenDown} />
                   </QuestionProvider>
-                  <ConfirmationBar />
-                  <ErrorToast />
+                  <Feedback />
                 </Launch>
               </PlatformShell>
             </ErrorBoundary>

@@ -2,9 +2,13 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { preloadDeferred } from '@/components/navigation/deferred';
 import { useAppDispatch } from '@/store/hooks';
 import { launch } from '@/store/launch';
 import { FONT_FILES } from '@/theme/fontFiles';
+
+/** Long enough for the first screen to be painted. */
+const FIRST_SCREEN_MS = 300;
 
 void preventAutoHideAsync();
 
@@ -27,7 +31,10 @@ export function Launch({ children }: { children: ReactNode }): ReactNode {
   }, [dispatch, showBoundary]);
 
   useEffect(() => {
-    if (isReady) hideSplash();
+    if (!isReady) return undefined;
+    hideSplash();
+    const timer = setTimeout(() => void preloadDeferred(), FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
   }, [isReady]);
 
   return isReady && children;

@@ -1,16 +1,10 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect, useState, type ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { CONSENT_RETURN } from '@foredue/core/api/auth';
-import { SECOND } from '@foredue/core/time/units';
 import { OpenElsewhere } from '@/components/browser/OpenElsewhere';
 import { UpdateBanner } from '@/components/browser/UpdateBanner';
-import { preloadDeferred } from '@/components/navigation/deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { claimDatabase, hasYielded } from '@/services/browser/onlyTab';
-
-// Off by default in browsers, where the keyboard would then wander into hidden tabs.
-enableScreens();
 
 function OnlyTab({ children }: { children: ReactNode }): ReactNode {
   const [hasDatabase, setHasDatabase] = useState(false);
@@ -19,8 +13,6 @@ function OnlyTab({ children }: { children: ReactNode }): ReactNode {
     void claimDatabase().then(() => setHasDatabase(true));
     // Otherwise a browser that is short of space may throw the student's work away.
     void navigator.storage.persist();
-    const timer = setTimeout(() => void preloadDeferred(), SECOND);
-    return () => clearTimeout(timer);
   }, []);
 
   return (

@@ -1,6 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
 import { FONTS } from './tokens';
 import type { Theme } from './useTheme';
 
@@ -11,13 +11,14 @@ const fontFamily = Platform.select({
 });
 
 export function paperTheme({ mode, colors, reducesMotion }: Theme): MD3Theme {
-  const base = mode === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    // Importing MD3DarkTheme would bundle all of Paper, and every colour that shows is set here.
+    ...PaperDefaults,
+    dark: mode === 'dark',
     animation: { scale: reducesMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily, fontWeight: '400', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...PaperDefaults.colors,
       primary: colors.accent,
       background: colors.page,
       surface: colors.card,
@@ -27,9 +28,7 @@ export function paperTheme({ mode, colors, reducesMotion }: Theme): MD3Theme {
       outline: colors.line,
       error: colors.danger,
       backdrop: colors.scrim,
-      inverseSurface: colors['action-deep'],
-      inverseOnSurface: colors.white,
-      elevation: { ...base.colors.elevation, level3: colors.card },
+      elevation: { ...PaperDefaults.colors.elevation, level3: colors.card },
     },
   };
 }

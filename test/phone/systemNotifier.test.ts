@@ -5,8 +5,10 @@ import { createSystemNotifier } from '@/services/notifier/systemNotifier';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
-jest.mock('expo-intent-launcher/src/ExpoIntentLauncher', () => ({}));
-jest.mock('expo-intent-launcher');
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.foredue' } } }));
 
 const isAndroid = Platform.OS === 'android';
@@ -71,9 +73,6 @@ test('a reminder is scheduled on its channel, read back, and opens its item at l
 test('Android 12 and later lead to the app’s own page for exact alarms', async () => {
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
   await createSystemNotifier().openExactAlarmSettings?.();
-  const ownPage = [
-    'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
-    { data: 'package:app.foredue' },
-  ];
+  const ownPage = ['exact alarms', { data: 'package:app.foredue' }];
   expect(startActivityAsync.mock.calls).toEqual(isAndroid ? [ownPage] : []);
 });

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { sceneLayout } from '@/components/navigation/sceneLayout';
 import { TabBar } from '@/components/navigation/TabBar';
 import { useIsWide } from '@/hooks/device/useIsWide';
 import PlanScreen from '../screens/plan/PlanScreen';
@@ -15,6 +16,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={sceneLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
     >

@@ -26,7 +26,7 @@ export default function ErrorToast(): ReactNode {
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!error) return Toast.hide();
+    if (!error) return;
     Toast.error(error.message);
     AccessibilityInfo.announceForAccessibility(error.message);
   }, [error]);

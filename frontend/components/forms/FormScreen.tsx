@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import type { EditForm } from '@/hooks/forms/useEditForm';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -12,25 +12,27 @@ interface Props<Values extends FieldValues> {
   children: ReactNode;
 }
 
+function SaveButton<Values extends FieldValues>({
+  form: { control },
+  submit,
+}: EditForm<Values>): ReactNode {
+  const { errors, isSubmitting } = useFormState({ control });
+  return (
+    <>
+      {/* The field at fault may be scrolled out of sight. */}
+      {Object.keys(errors).length > 0 && (
+        <Text variant="small" tone="danger" className="text-center">
+          Not saved yet. Check what is marked above.
+        </Text>
+      )}
+      <Button label="Save" disabled={isSubmitting} onPress={submit} />
+    </>
+  );
+}
+
 export function FormScreen<Values extends FieldValues>({
   editor,
   ...screen
 }: Props<Values>): ReactNode {
-  // The field at fault may be scrolled out of sight.
-  const hasErrors = Object.keys(editor.form.formState.errors).length > 0;
-  return (
-    <Screen
-      {...screen}
-      footer={
-        <>
-          {hasErrors && (
-            <Text variant="small" tone="danger" className="text-center">
-              Not saved yet. Check what is marked above.
-            </Text>
-          )}
-          <Button label="Save" disabled={editor.isSaving} onPress={editor.submit} />
-        </>
-      }
-    />
-  );
+  return <Screen {...screen} footer={<SaveButton {...editor} />} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFirstFew } from '@/hooks/plan/useFirstFew';
-import { useWhileInView } from '@/hooks/plan/useWhileInView';
+import { useWhileInView } from '@/hooks/records/useWhileInView';
 import { selectAgenda } from '@/store/plan/selectors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PlainDate } from '@foredue/core/time/plainDate';
-import { useWhileInView } from '@/hooks/plan/useWhileInView';
+import { useWhileInView } from '@/hooks/records/useWhileInView';
 import { selectWeekLoad } from '@/store/plan/selectors';
 import { Text } from '../ui/Text';
 import { DayColumn } from './DayColumn';

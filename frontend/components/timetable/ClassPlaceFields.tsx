@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import type { ClassDraft } from '@foredue/core/timetable/classDraft';
 import { weekdaysShown } from '@foredue/core/timetable/grid';
 import { periodAt, periodsShown } from '@foredue/core/timetable/periods';
@@ -18,10 +18,8 @@ import { WEEKS } from './WeekNotes';
 
 const WEEK_CHOICES = [{ label: 'Every week', value: null }, ...WEEKS];
 
-export function ClassPlaceFields({
-  form: { control, formState },
-  change,
-}: EditForm<ClassDraft>): ReactNode {
+export function ClassPlaceFields({ form: { control }, change }: EditForm<ClassDraft>): ReactNode {
+  const { errors } = useFormState({ control });
   const [weekday, period, week, startTime, endTime] = useWatch({
     control,
     name: ['weekday', 'period', 'week', 'startTime', 'endTime'],
@@ -36,7 +34,7 @@ export function ClassPlaceFields({
 
   return (
     <>
-      <Field label="Weekday" error={formState.errors.weekday?.message}>
+      <Field label="Weekday" error={errors.weekday?.message}>
         <ChipChoice
           name="Weekday"
           options={weekdaysShown(config).map((value) => ({
@@ -47,7 +45,7 @@ export function ClassPlaceFields({
           onChange={(picked) => change({ weekday: picked })}
         />
       </Field>
-      <Field label="Period" error={formState.errors.period?.message}>
+      <Field label="Period" error={errors.period?.message}>
         <ChipChoice
           name="Period"
           options={periodsShown(config).map(({ index }) => ({

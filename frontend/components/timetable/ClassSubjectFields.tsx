@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { subjectKey } from '@foredue/core/subjects/subjectKey';
 import { classBySubject } from '@foredue/core/subjects/subjects';
@@ -14,7 +14,8 @@ import { SubjectChips } from '../submissions/SubjectChips';
 import { ColorSwatches } from './ColorSwatches';
 
 export function ClassSubjectFields({ form, change }: EditForm<ClassDraft>): ReactNode {
-  const { control, formState } = form;
+  const { control } = form;
+  const { errors } = useFormState({ control });
   const [subject, color] = useWatch({ control, name: ['subject', 'color'] });
   const subjects = useAppSelector(selectSubjects);
   const known = classBySubject(useAppSelector(selectClasses));
@@ -37,7 +38,7 @@ export function ClassSubjectFields({ form, change }: EditForm<ClassDraft>): Reac
           autoFocus={subjects.length === 0}
           value={subject}
           onChangeText={type}
-          error={formState.errors.subject?.message}
+          error={errors.subject?.message}
         />
         <SubjectChips subjects={subjects} value={subject} onChange={pick} />
       </View>

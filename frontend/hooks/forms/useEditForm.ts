@@ -1,6 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -26,7 +24,7 @@ export interface EditForm<Values extends FieldValues> {
   /** Sets fields from a control that is not bound to one, such as a chip. */
   change: (values: Partial<Values>) => void;
   submit: () => Promise<void>;
-  isSaving: boolean;
+
   /** Goes back without asking about unsaved changes, as after a deletion. */
   close: () => void;
 }
@@ -38,20 +36,13 @@ export function useEditForm<Values extends FieldValues>({
   followsInitial,
   onSave,
 }: Options<Values>): EditForm<Values> {
-  const navigation = useNavigation();
-  const [isClosing, setIsClosing] = useState(false);
   const form = useForm<Values>({
     resolver: yupResolver(schema) as Resolver<Values>,
     defaultValues: initial as DefaultValues<Values>,
     ...(followsInitial && { values: initial, resetOptions: { keepDirtyValues: true } }),
   });
-  const { isDirty, isSubmitted, isSubmitting } = form.formState;
-
-  useLeaveGuard(isDirty && !isClosing);
-  // An effect, so that the guard is down before the screen goes.
-  useEffect(() => {
-    if (isClosing) navigation.goBack();
-  }, [isClosing, navigation]);
+  const { isDirty, isSubmitted } = form.formState;
+  const close = useLeaveGuard(isDirty);
 
   return {
     form,
@@ -61,8 +52,9 @@ export function useEditForm<Values extends FieldValues>({
       }
       if (isSubmitted) void form.trigger();
     },
-    submit: form.handleSubmit(async (values) => setIsClosing(await onSave(values))),
-    isSaving: isSubmitting || isClosing,
-    close: () => setIsClosing(true),
+    submit: form.handleSubmit(async (values) => {
+      if (await onSave(values)) close();
+    }),
+    close,
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { planEdits, sessionsAfter, type ProposedSession } from '@foredue/core/planner/planChanges';
@@ -37,13 +36,12 @@ interface Draft {
 
 /** The plan follows the records and the clock until the student touches it, and then holds still. */
 export function usePlanPreview(): PlanPreview {
-  const navigation = useNavigation();
   const save = useSave();
   const [draft, setDraft] = useState<Draft>();
   const plan = useAppSelector((state) => draft?.plan ?? selectWeekPlan(state));
   const sessions = useAppSelector(selectSessions);
   const { isEdited = false, isAccepting = false, moving } = draft ?? {};
-  useLeaveGuard(isEdited && !isAccepting);
+  const close = useLeaveGuard(isEdited);
 
   const replacing = (session: ProposedSession, ...others: ProposedSession[]): WeekPlan => ({
     ...plan,
@@ -65,7 +63,7 @@ export function usePlanPreview(): PlanPreview {
     startAgain: () => setDraft(undefined),
     async accept() {
       setDraft({ plan, isEdited, isAccepting: true });
-      if (await save(planEdits(plan, randomUUID), 'Your week is planned')) navigation.goBack();
+      if (await save(planEdits(plan, randomUUID), 'Your week is planned')) close();
       else setDraft(draft);
     },
   };

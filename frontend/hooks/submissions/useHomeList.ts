@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { Submission } from '@foredue/core/records/submission';
 import { searchSubmissions, type Search } from '@foredue/core/submissions/search';
-import { useAppSelector } from '@/store/hooks';
 import { selectDoneSubmissions, selectOpenSubmissions } from '@/store/records/selectors';
+import { useWhileInView } from '../records/useWhileInView';
 
 export interface HomeList {
   submissions: Submission[];
@@ -16,7 +16,8 @@ export interface HomeList {
 export function useHomeList(): HomeList {
   const [status, setStatus] = useState<Submission['status']>('open');
   const [search, setSearch] = useState<Search | null>(null);
-  const all = useAppSelector(status === 'open' ? selectOpenSubmissions : selectDoneSubmissions);
-  const submissions = useMemo(() => (search ? searchSubmissions(all, search) : all), [all, search]);
+  const all =
+    useWhileInView(status === 'open' ? selectOpenSubmissions : selectDoneSubmissions) ?? [];
+  const submissions = search ? searchSubmissions(all, search) : all;
   return { submissions, status, setStatus, search, setSearch };
 }

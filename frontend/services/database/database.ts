@@ -10,6 +10,13 @@ export interface Database {
   write: Run;
 }
 
+const PRAGMAS = `
+  -- Erased records must not linger in the file's free pages.
+  PRAGMA secure_delete = ON;
+  -- In a browser each read, and each file made or deleted, costs far more than its bytes.
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = TRUNCATE`;
+
 /** Work takes turns, because transactions that overlap on one connection are not atomic. */
 export function createDatabase(connect: () => Promise<Sql>): Database {
   const turns = new Mutex();
@@ -17,8 +24,7 @@ export function createDatabase(connect: () => Promise<Sql>): Database {
 
   async function open(): Promise<Sql> {
     const sql = await connect();
-    // Erased records must not linger in the file's free pages.
-    await sql.execAsync('PRAGMA secure_delete = ON');
+    await sql.execAsync(PRAGMAS);
     await migrate(sql);
     return sql;
   }

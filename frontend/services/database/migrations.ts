@@ -10,7 +10,7 @@ const MIGRATIONS = [
      confirmed TEXT, -- as the server last sent it
      edited TEXT,    -- that, with this device's pending changes on top
      PRIMARY KEY (owner, entity, id)
-   );
+   ) WITHOUT ROWID;
    CREATE TABLE pending_changes (
      position INTEGER PRIMARY KEY AUTOINCREMENT,
      owner TEXT NOT NULL,
