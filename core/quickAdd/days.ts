@@ -12,6 +12,7 @@ const DAY_OF_MONTH = new RegExp(
   'g',
 );
 const END_OF_MONTH = /\bend of ([a-z]+)/g;
+const AFTER_WEEKDAY = /^ (?:week|after next|(\d\d?))(?![\w/.:-])/;
 const WEEKS_BEFORE = /\b(?:(a|one|[1-9])|two) weeks? (?:on|from) $/;
 
 /** What students type, and chrono's words for it. */
@@ -49,6 +50,16 @@ function endsOfMonths(line: string, today: PlainDate): Phrase<PlainDate>[] {
   });
 }
 
+/** "Friday week", "Friday after next", and "fri 22" where the 22nd is a coming Friday. */
+function laterWeekday(phrase: Phrase<PlainDate>, line: string): Phrase<PlainDate>[] {
+  const { start, end, value } = phrase;
+  const match = isBareWeekday(line.slice(start, end)) && AFTER_WEEKDAY.exec(line.slice(end));
+  if (!match) return [];
+  const dates = [0, 1, 2, 3].map((weeks) => addDays(value, 7 * weeks));
+  const date = match[1] ? dates.find((one) => Number(one.slice(8)) === Number(match[1])) : dates[1];
+  return date ? [{ start, end: end + match[0].length, value: date, isAmbiguous: true }] : [];
+}
+
 /** "A week on Friday", "2 weeks from today". */
 function weeksLater(phrase: Phrase<PlainDate>, line: string): Phrase<PlainDate> {
   const match = WEEKS_BEFORE.exec(line.slice(0, phrase.start));
@@ -67,7 +78,7 @@ function widen(phrase: Phrase<PlainDate>, line: string): Phrase<PlainDate> {
 
 export function findDays(line: string, today: PlainDate, isDayFirst: boolean): Phrase<PlainDate>[] {
   return [
-    ...chronoDays(line, today, isDayFirst),
+    ...chronoDays(line, today, isDayFirst).flatMap((day) => [day, ...laterWeekday(day, line)]),
     ...respeltDays(line, today),
     ...daysOfMonth(line, today),
     ...endsOfMonths(line, today),

@@ -9,6 +9,7 @@ import { isBareWeekday } from './days';
 import { cover, fold, HIDDEN, without } from './line';
 import { findPhrases, NEXT_CLASS, type Phrases } from './phrases';
 import { chooseSubject, findMentions } from './subjects';
+import { timeOnDay } from './times';
 import { findTitleWords } from './titleWords';
 
 const MAX_LINE_LENGTH = 300;
@@ -39,8 +40,13 @@ function deadlineFrom(
   lesson?: Lesson,
 ): DueAt | null {
   const today = todayOf(clock);
-  const on = (date: PlainDate): DueAt => dueAtOf(date, time?.value ?? null, clock.zone);
-  const isLaterToday = time !== undefined && time.value > wallTimeAt(clock.now, clock.zone);
+  const now = wallTimeAt(clock.now, clock.zone);
+  const dayWords = day ? line.slice(day.start, day.end) : '';
+  const dueTime = time
+    ? timeOnDay(time.value, { time: line.slice(time.start, time.end), day: dayWords }, now)
+    : null;
+  const on = (date: PlainDate): DueAt => dueAtOf(date, dueTime, clock.zone);
+  const isLaterToday = dueTime !== null && dueTime > now;
 
   if (!day) return time ? on(addDays(today, isLaterToday ? 0 : 1)) : null;
   if (day.value === NEXT_CLASS) {
@@ -48,8 +54,7 @@ function deadlineFrom(
     return time ? on(lesson.date) : toInstant(lesson.start);
   }
   // Work set on a Friday for "fri" has a week to run.
-  const isNextWeek =
-    day.value === today && !isLaterToday && isBareWeekday(line.slice(day.start, day.end));
+  const isNextWeek = day.value === today && !isLaterToday && isBareWeekday(dayWords);
   return on(addDays(day.value, isNextWeek ? 7 : 0));
 }
 
@@ -67,10 +72,12 @@ function nextClassHint(subject: string | null): string {
 
 /** Reads a line such as "maths worksheet fri 5pm 45m". A dismissed detail's words stay in the title. */
 export function parseQuickAdd(
-  typed: string,
+  input: string,
   { clock, subjects, timetable, isDayFirst }: QuickAddContext,
   dismissed: readonly Detail[] = [],
 ): QuickAddReading {
+  // Dictation on iOS can leave this character behind.
+  const typed = input.replaceAll(HIDDEN, ' ');
   if (typed.length > MAX_LINE_LENGTH) {
     return {
       fields: { title: typed, subject: null, dueAt: null, estimateMinutes: null },
@@ -78,7 +85,7 @@ export function parseQuickAdd(
     };
   }
   const line = cover(fold(typed), findTitleWords(typed), HIDDEN);
-  const mentions = findMentions(line, subjects);
+  const mentions = findMentions(line, subjects, timetable.classes);
   const phrases = findPhrases(cover(line, mentions, ' '), clock, isDayFirst);
   const { day, time } = phrases;
   const estimate = dismissed.includes('estimateMinutes') ? undefined : phrases.estimate;

@@ -1,3 +1,4 @@
+import type { ClassSlot } from '../records/classSlot';
 import { fold, hasWords, spanOf, type Span } from './line';
 
 export interface Mention extends Span {
@@ -16,10 +17,13 @@ const JOINED_AFTER = /^(?:[^\s,:の]| (?:of|and|in|&) )/;
 const JOINED_BEFORE = /(?:[^\s,(]|\b(?:of|on|in|into|to|and|about|the|from) )$/;
 const TAG_BEFORE = /(?:#|\bfor )$/;
 
+// "Spanish 1/20" and "English 10 mins" do not name Spanish 1 and English 10.
+const NUMBER_GOES_ON = String.raw`(?<=\d)(?:[./:-]\d| (?:mins?|minutes|hrs?|hours?|[ap]m)\b)`;
+
 function namePattern(subject: string): RegExp {
   const letters = [...fold(subject).replace(/\s/g, '')];
   const name = letters.map((letter) => letter.replace(/[$()*+.?[\\\]^{|}]/, '\\$&')).join(' *');
-  return new RegExp(`(?<![a-z0-9])${name}(?!(?<=[a-z0-9])[a-z0-9])`, 'g');
+  return new RegExp(`(?<![a-z0-9])${name}(?!(?<=[a-z0-9])[a-z0-9]|${NUMBER_GOES_ON})`, 'g');
 }
 
 function answersTo(subject: string, shortName: string): boolean {
@@ -32,14 +36,20 @@ function answersTo(subject: string, shortName: string): boolean {
 }
 
 /** Where the line names one of the student's subjects, from the left; the longest name wins. */
-export function findMentions(line: string, subjects: readonly string[]): Mention[] {
+export function findMentions(
+  line: string,
+  subjects: readonly string[],
+  classes: readonly ClassSlot[],
+): Mention[] {
   const inFull = subjects
     .filter(hasWords)
     .flatMap((subject) =>
       [...line.matchAll(namePattern(subject))].map((match) => ({ ...spanOf(match), subject })),
     );
   const inShort = [...line.matchAll(SHORT_NAME)].flatMap((match) => {
-    const [subject, rival] = subjects.filter((name) => answersTo(name, match[0]));
+    const answering = subjects.filter((name) => answersTo(name, match[0]));
+    const taught = answering.filter((name) => classes.some((slot) => slot.subject === name));
+    const [subject, rival] = taught.length > 0 ? taught : answering;
     return subject && !rival ? { ...spanOf(match), subject } : [];
   });
   return [...inFull, ...inShort]

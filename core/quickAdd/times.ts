@@ -46,6 +46,19 @@ const FORMS: TimeForm[] = [
   },
 ];
 
+/** "At 10 tonight" is 22:00, and so is "at 10 today" once the morning's has passed. */
+export function timeOnDay(
+  time: WallTime,
+  words: { time: string; day: string },
+  now: WallTime,
+): WallTime {
+  const isAtNight = /night|evening/.test(words.day);
+  if (isAtNight && /^(?:00|12):00/.test(time)) return LAST_MINUTE;
+  const mayBeLater = time < '12:00' && !/(?<![:.\d])0\d|\d\s?a/.test(words.time);
+  const isLater = mayBeLater && (isAtNight || (words.day.includes('today') && time <= now));
+  return isLater ? at(Number(time.slice(0, 2)) + 12, time.slice(3)) : time;
+}
+
 export function findTimes(line: string): Phrase<WallTime>[] {
   return FORMS.flatMap(({ pattern, isAmbiguous, read }) =>
     [...line.matchAll(pattern)].map((match) => {

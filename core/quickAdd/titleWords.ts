@@ -1,7 +1,7 @@
 import { fold, spanOf, type Span } from './line';
 
 const LABELS = `p pp pg page ch chap chapter ex exercise q qu qn question problem no number unit
-  section part act scene verse line task slide room period level grade`.split(/\s+/);
+  section part act scene verse line task slide room period level grade module`.split(/\s+/);
 const MONTHS = `jan january feb february mar march apr april may jun june jul july aug august sep
   sept september oct october nov november dec december`.split(/\s+/);
 
@@ -14,10 +14,17 @@ const NUMBERED = `${LABEL}(?!${HAS_UNIT}|${HAS_MONTH})${NUMBERS}`;
 const QUOTED = '["“][^"”]*["”]';
 const WEB_ADDRESS = String.raw`\b(?:https?://|www\.)\S+`;
 
-const TITLE_WORDS = new RegExp([QUOTED, WEB_ADDRESS, NUMBERED].join('|'), 'g');
-const EXAM_NOT_WEEKDAY = /\bSAT\b/g;
+const ORDINAL = String.raw`\b\d\d?(?:st|nd|rd|th) (?:period|hour|block|lesson|draft|grade|century)\b`;
+const LESSON_NUMBER = `(?<!next )\\blesson (?!${HAS_UNIT}|${HAS_MONTH})${NUMBERS}`;
+
+const TITLE_WORDS = new RegExp(
+  [QUOTED, WEB_ADDRESS, ORDINAL, NUMBERED, LESSON_NUMBER].join('|'),
+  'g',
+);
+// Only their case tells these from a weekday, and from the subjects IT and RE.
+const CASED_WORDS = /\bSAT\b|\b(?:Bloody|Black|Palm|Cyber) [A-Z][a-z]+day\b|(?<= )it\b|\b[Rr]e-/g;
 
 /** What always stays in the title: page and exercise numbers, quotations and web addresses. */
 export function findTitleWords(typed: string): Span[] {
-  return [...fold(typed).matchAll(TITLE_WORDS), ...typed.matchAll(EXAM_NOT_WEEKDAY)].map(spanOf);
+  return [...fold(typed).matchAll(TITLE_WORDS), ...typed.matchAll(CASED_WORDS)].map(spanOf);
 }

@@ -17,6 +17,19 @@ test.each(PHRASINGS)('reads %s', (typed, expected) => {
   expect(read(typed)).toEqual(expected);
 });
 
+test.each(
+  rowsOf(`
+    finish it by friday | finish it | | 01-15
+    re-read chapter 4 thurs | re-read chapter 4 | | 01-14
+    it spreadsheet | spreadsheet | IT
+    quiz spanish 1/20 | quiz | Spanish 1 | 01-20
+    read english 10 mins | read | English 10 | | 10
+    math quiz fri | quiz | Maths | 01-15`),
+)('among subjects that look like other words, reads %s', (typed, expected) => {
+  const subjects = ['IT', 'RE', 'Spanish 1', 'English 10', 'Maths', 'Mathematics 10 - Smith'];
+  expect(read(typed, { subjects })).toEqual(expected);
+});
+
 test('a numeric date follows the order of the device', () => {
   expect(read('essay 3/4', { isDayFirst: false })[2]).toBe('03-04');
   expect(read('essay 20/1', { isDayFirst: false })[2]).toBe('01-20');
@@ -79,7 +92,7 @@ describe('whatever is typed', () => {
         );
         for (const kept of title.split(' ')) expect(typed).toContain(kept);
         if (Object.values(details).every((detail) => detail === null)) {
-          expect(title).toBe(typed.replace(/\s+/g, ' ').trim());
+          expect(title).toBe(typed.replace(/[\s\ufffc]+/g, ' ').trim());
         }
       }),
       { numRuns: 2000 },
