@@ -19,7 +19,7 @@ import { exchangeCode, type Consent } from '../../providers/oauth/tokens';
 import { limitRate } from '../rateLimit';
 import { Refusal } from '../refusal';
 import { EXPLANATIONS, noteLostConsent, openTasks } from './access';
-import { readLink, writeLink } from './link';
+import { readLink, targetOf, writeLink } from './link';
 
 // All students share one daily quota at Google.
 const LIST_READS = { name: 'googleTaskLists', max: 60, windowMs: HOUR };
@@ -63,7 +63,6 @@ export async function connect(context: Context, userId: string, consent: Consent
   const sealedRefreshToken = await context.cipher.encrypt(refreshToken);
   await writeLink(context, userId, fields, async (tx) => {
     await replaceGrant(tx, userId, sealedRefreshToken);
-    await forgetTasksOutside(tx, userId, lists);
     await queuePush(tx, userId);
   });
 }
@@ -86,9 +85,10 @@ export async function choose(
   { taskListId, pushEnabled }: GoogleTasksChoices,
 ): Promise<void> {
   await requireGrant(context, userId);
-  const lists = taskListId === undefined ? undefined : await taskLists(context, userId);
+  const lists =
+    taskListId !== undefined || pushEnabled ? await taskLists(context, userId) : undefined;
   const list = lists?.find(({ id }) => id === taskListId);
-  if (lists && !list) {
+  if (taskListId !== undefined && !list) {
     throw new Refusal(422, 'task_list_not_found', 'That list is no longer in Google Tasks.');
   }
 
@@ -98,7 +98,8 @@ export async function choose(
     ...((list || pushEnabled === false) && { lastError: null }),
   };
   await writeLink(context, userId, fields, async (tx) => {
-    if (lists) await forgetTasksOutside(tx, userId, lists);
+    // Not before pushing starts, since this Google login may have been picked by mistake.
+    if (lists && targetOf(await readLink(tx, userId))) await forgetTasksOutside(tx, userId, lists);
     await queuePush(tx, userId);
   });
 }

@@ -110,6 +110,15 @@ test('another Google login gets tasks of its own, once push is switched on for i
   expect([student.tasks().length, other.tasks().length]).toEqual([1, 1]);
 });
 
+test('picking the wrong Google login once doubles no task', async () => {
+  const student = await aPushingStudent([newSubmission()]);
+  await student.connect({ login: (await aStudent()).login });
+  await student.connect();
+  await student.choose({ pushEnabled: true });
+  await student.pushed();
+  expect(student.tasks()).toHaveLength(1);
+});
+
 test('deleting the account forgets the grant and leaves the tasks', async () => {
   const student = await aPushingStudent([newSubmission()]);
   await student.api.delete('/account');
