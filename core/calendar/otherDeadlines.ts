@@ -55,10 +55,18 @@ export function otherDeadlines(
   events: readonly CalendarEvent[],
   publisher: Publisher,
 ): FoundWork[] {
-  const deadlines = events.flatMap((event) => {
+  const read = events.map((event) => {
     const { title, milestone } = readSummary(event.summary);
-    if (!isDeadline(event, milestone, publisher)) return [];
-    return { milestone, work: workOf(event, title, publisher) };
+    return { event, milestone, work: workOf(event, title, publisher) };
+  });
+  // These two mark every deadline, so where a course's marks can be read, the rest are lectures.
+  const marksDeadlines = /moodle|D2L/i.test(publisher.product);
+  const markedCourses = new Set(
+    read.filter(({ milestone }) => marksDeadlines && milestone).map(({ work }) => work.course?.key),
+  );
+  const deadlines = read.filter(({ event, milestone, work }) => {
+    const isLecture = markedCourses.has(work.course?.key) && !SAYS_DUE.test(event.summary);
+    return isDeadline(event, milestone ?? (isLecture ? 'other' : undefined), publisher);
   });
   const withDueDate = new Set(
     deadlines.filter(({ milestone }) => milestone === 'due').map(({ work }) => activityOf(work)),

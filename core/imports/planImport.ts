@@ -68,7 +68,7 @@ export function planImport(reading: Reading, known: KnownRecords, clock: Clock):
 
     const placed = { ...found, course };
     const edits = current
-      ? update(placed, current, { via, setByStudent }, clock)
+      ? update(placed, current, { via, setByStudent }, clock.zone)
       : addition(placed, source, clock.now);
     if (edits.length > 0) (current ? plan.updated : plan.added).push(placed);
     plan.edits.push(...edits);

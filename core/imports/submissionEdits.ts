@@ -5,7 +5,7 @@ import { deadlineOf, type DueAt } from '../submissions/deadline';
 import type { Edit } from '../sync/edit';
 import { TIME_ZERO, toInstant } from '../time/instant';
 import { MINUTE } from '../time/units';
-import type { Clock, Zone } from '../time/zone';
+import type { Zone } from '../time/zone';
 import { subjectOfCourse } from './courses';
 import type { FoundWork, Reading } from './reading';
 import { shorten } from './shorten';
@@ -35,9 +35,9 @@ export function titleOf(work: FoundWork): string {
   return shorten(work.title, MAX_TITLE_LENGTH) || 'Untitled';
 }
 
-function statusOf({ progress }: FoundWork, now: number): Pick<Submission, 'status' | 'doneAt'> {
+function statusOf({ progress }: FoundWork): Pick<Submission, 'status' | 'doneAt'> {
   return progress?.done
-    ? { status: 'done', doneAt: progress.at ?? toInstant(now) }
+    ? { status: 'done', doneAt: progress.at }
     : { status: 'open', doneAt: null };
 }
 
@@ -51,7 +51,7 @@ export function addition(placed: PlacedWork, source: Reading['source'], now: num
   const schoolOwned = { title: titleOf(work), dueAt: work.dueAt };
   const generated = {
     ...schoolOwned,
-    ...statusOf(work, now),
+    ...statusOf(work),
     ...(course && { courseId: course.id, subject: subjectOfCourse(course) }),
     source,
     externalId,
@@ -66,11 +66,11 @@ export function update(
   { id, work, course }: PlacedWork,
   current: Submission,
   { via, setByStudent }: { via: Reading['via']; setByStudent: SetByStudent },
-  { now, zone }: Clock,
+  zone: Zone,
 ): Edit[] {
   const title = titleOf(work);
   const { dueAt } = work;
-  const progress = statusOf(work, now);
+  const progress = statusOf(work);
   const subject = course ? subjectOfCourse(course) : current.subject;
 
   const hasMoved =

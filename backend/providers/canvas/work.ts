@@ -46,7 +46,8 @@ export function workOf(
         ...shared,
         ...nameCanvasWork({ id, name, checkpoint: checkpoint.tag }),
         dueAt: instantOf(own?.plannable_date ?? checkpoint.due_at),
-        progress: { done: own?.submissions ? isDone(own.submissions) : done, at },
+        // Canvas gives one time for the whole discussion, which says nothing of either checkpoint.
+        progress: { done: own?.submissions ? isDone(own.submissions) : done, at: null },
       };
     });
   });

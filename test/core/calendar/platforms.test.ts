@@ -81,6 +81,18 @@ describe('Moodle', () => {
     });
   });
 
+  test('a lecture without a length is left out, unless its course’s language is unknown', () => {
+    const events = [
+      aMoodleEvent(1, 'Essay is due', NOON),
+      aMoodleEvent(2, 'Lecture 3', NOON),
+      aMoodleEvent(3, 'Essee on palautettava', NOON, 'SUOMI'),
+    ];
+    expect(titles('PRODID:-//Moodle Pty Ltd//EN', ...events)).toEqual([
+      'Essay',
+      'Essee on palautettava',
+    ]);
+  });
+
   test('openings are left out, in mixed languages', () => {
     const summaries = [
       'Quiz opens',
