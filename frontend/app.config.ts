@@ -10,10 +10,17 @@ const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env as Record<
   string | undefined
 >;
 
-// Firebase's plugins fail without its files.
-const firebasePlugins =
+// Firebase's plugins fail without its files, and its Swift packages can't be linked statically.
+const firebasePlugins: NonNullable<ExpoConfig['plugins']> =
   GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    ? [
+        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+        '@react-native-firebase/crashlytics',
+        [
+          'expo-build-properties',
+          { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+        ],
+      ]
     : [];
 
 export default function appConfig({ projectRoot }: { projectRoot: string }): ExpoConfig {
@@ -57,7 +64,7 @@ export default function appConfig({ projectRoot }: { projectRoot: string }): Exp
     plugins: [
       ['expo-splash-screen', { image: asset('logo.png'), imageWidth: 112, backgroundColor: page }],
       ['expo-notifications', { icon: asset('notification.png'), color: action }],
-      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      ['expo-secure-store', { faceIDPermission: false }],
       'expo-background-task',
       'expo-localization',
       'expo-sqlite',

@@ -18,7 +18,7 @@ export default {
     },
     // In px rather than rem, so that large text in a browser leaves the layout alone, as on a phone.
     spacing: Object.fromEntries(
-      Object.entries(defaultTheme.spacing).map(([step, size]) => [
+      Object.entries<string>(defaultTheme.spacing).map(([step, size]) => [
         step,
         size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
       ]),

@@ -1,12 +1,17 @@
+import { Mutex } from 'async-mutex';
 import { restoreSession } from './account/session';
 import { restoreSettings } from './settings/thunks';
 import type { AppThunk } from './state';
 
+// On iOS a background task starts the screens as well.
+const turns = new Mutex();
+
 /** Loads what the device has stored. The app runs it first, and so does a background task. */
 export function launch(): AppThunk {
-  return async (dispatch, getState) => {
-    if (getState().account.session) return;
-    await dispatch(restoreSettings());
-    await dispatch(restoreSession());
-  };
+  return (dispatch, getState) =>
+    turns.runExclusive(async () => {
+      if (getState().account.session) return;
+      await dispatch(restoreSettings());
+      await dispatch(restoreSession());
+    });
 }

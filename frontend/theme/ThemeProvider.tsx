@@ -2,7 +2,7 @@ import './global.css';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from '@/hooks/device/useReducedMotion';
 import { useAppSelector } from '@/store/hooks';
@@ -23,6 +23,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const paper = useMemo(() => paperTheme(theme), [theme]);
 
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
+  useEffect(() => {
+    // For the system's own dialogs, such as the date picker.
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   return (
     <ThemeContext value={theme}>

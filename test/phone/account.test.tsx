@@ -8,6 +8,7 @@ import { MINUTE, SECOND } from '@foredue/core/time/units';
 import { createFakeApi } from '../fakes/fakeApi';
 import {
   addSubmission,
+  findControl,
   launchApp,
   launchTrial,
   letTimePass,
@@ -42,7 +43,7 @@ async function askForMail(email) {
 async function signInByCode(email) {
   await type('Or type the code from the e-mail', (await askForMail(email)).code);
   await tap('Sign in with code');
-  await screen.findByRole('tab', { name: 'Home' });
+  await findControl('Home', 'tab');
 }
 
 test('a sign-in link launches the app, and signs in the phone that asked', async () => {

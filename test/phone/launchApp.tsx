@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { create } from 'axios';
+import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import { createDatabase } from '@/services/database/database';
 import { save } from '@/store/records/thunks';
@@ -36,12 +37,18 @@ export async function launchApp(services = phoneServices()) {
 export async function launchTrial(services = phoneServices()) {
   const app = await launchApp(services);
   await tap('Try without account');
-  await screen.findByRole('tab', { name: 'Home' });
+  await findControl('Home', 'tab');
   return app;
 }
 
-export async function tap(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
+export const findControl = (name, role = 'button') =>
+  screen.findByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, {
+    name,
+    disabled: false,
+  });
+
+export async function tap(name, role?) {
+  const control = await findControl(name, role);
   await act(async () => void fireEvent.press(control));
 }
 

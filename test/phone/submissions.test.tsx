@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import Localization from 'expo-localization';
 import { BackHandler } from 'react-native';
 import { HOUR } from '@foredue/core/time/units';
 import {
@@ -12,6 +14,8 @@ import {
 } from './launchApp';
 import { pick } from './pick';
 import { leaveAppFor } from './system';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 beforeEach(() => setClock('2027-01-11T09:00'));
 
@@ -41,6 +45,21 @@ test('the badge changes at midnight, and when the app resumes a day later', asyn
 
   await leaveAppFor(24 * HOUR);
   expect(screen.getByText('Overdue 1 day')).toBeVisible();
+});
+
+test('a phone in a new time zone restarts the app, but not over an open form', async () => {
+  await launchTrial();
+  await tap('Add submission');
+  const travel = jest
+    .spyOn(Localization, 'getCalendars')
+    .mockReturnValue([{ timeZone: 'Asia/Thimphu' }]);
+  await leaveAppFor(HOUR);
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  await tap('Back');
+  await leaveAppFor(HOUR);
+  travel.mockRestore();
+  expect(reloadAppAsync).toHaveBeenCalled();
 });
 
 test('a tick and a deletion can be undone', async () => {

@@ -15,7 +15,7 @@ const isAndroid = Platform.OS === 'android';
 const target = { kind: 'submission', id: 'essay' };
 const reminder = {
   id: 'evening',
-  at: 1_800_000_000_000,
+  at: Date.now() + 3_600_000,
   title: 'Essay',
   body: 'Due tomorrow',
   target,
@@ -25,7 +25,10 @@ const systemSays = (granted, canAskAgain) => {
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted, canAskAgain });
 };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+});
 
 test('Android has its channels before permission is asked for', async () => {
   let channelsByThen;
@@ -61,7 +64,12 @@ test('a reminder is scheduled on its channel, read back, and opens its item at l
   expect(request.trigger).toEqual({ type: 'date', date: reminder.at, channelId: 'submission' });
 
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
-  expect(await notifier.scheduled()).toEqual([{ id: 'evening', at: reminder.at }]);
+  expect(await notifier.scheduled()).toEqual([reminder]);
+  // Android may have dropped the alarm, so the next launch sets it again.
+  await createSystemNotifier().scheduled();
+  expect(Notifications.scheduleNotificationAsync.mock.calls.flat()).toEqual(
+    isAndroid ? [request, request] : [request],
+  );
 
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
   const open = jest.fn();

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '@foredue/core/time/units';
+import { useKeyboardHeight } from '@/hooks/device/useKeyboardHeight';
 import { confirmationDismissed } from '@/store/feedback/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { save } from '@/store/records/thunks';
@@ -15,6 +16,7 @@ export function ConfirmationBar(): ReactNode {
   const dispatch = useAppDispatch();
   const confirmation = useAppSelector((state) => state.feedback.confirmation);
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!confirmation) return undefined;
@@ -31,7 +33,7 @@ export function ConfirmationBar(): ReactNode {
     <View
       role="status"
       className="absolute w-11/12 max-w-md self-center"
-      style={{ bottom: bottom + 88 }}
+      style={{ bottom: bottom + Math.max(88, keyboardHeight + 12) }}
     >
       {confirmation && (
         <View className="flex-row items-center rounded-2xl bg-action-deep pl-4">

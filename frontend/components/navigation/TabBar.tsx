@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { feelSelection } from '@/services/device/haptics';
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
@@ -29,7 +29,11 @@ export function TabBar({
     <View
       role="navigation"
       className={`border-line bg-page ${look.frame}`}
-      style={{ paddingBottom: insets.bottom, paddingTop: isRail ? insets.top : 0 }}
+      style={{
+        paddingBottom: insets.bottom,
+        marginLeft: insets.left,
+        paddingTop: isRail ? insets.top : 0,
+      }}
     >
       {isRail && (
         <View className="flex-row items-center gap-3 px-3 py-6">
@@ -48,7 +52,8 @@ export function TabBar({
           return (
             <Touchable
               key={name}
-              role="tab"
+              // VoiceOver has no word for a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-label={name}
               aria-selected={isChosen}
               onPress={open}

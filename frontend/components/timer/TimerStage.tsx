@@ -13,7 +13,7 @@ import { RoundControl } from './RoundControl';
 export function TimerStage({ color, children }: { color: string; children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const { colors, reducesMotion } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const ink = inkOn(color);
   const isDeep = ink === colors.white;
   // Shading away from the text's colour can only add contrast.
@@ -35,7 +35,7 @@ export function TimerStage({ color, children }: { color: string; children: React
         colors={[translucent(shade, 0.22), translucent(shade, 0)]}
         style={StyleSheet.absoluteFill}
       />
-      <View className="items-start px-5 py-3">
+      <View className="items-start px-5 py-3" style={{ marginLeft: left }}>
         <RoundControl
           quiet
           icon="chevron-down"

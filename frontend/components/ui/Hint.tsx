@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -18,6 +18,11 @@ interface Props {
 
 /** A note, a warning or an error, beside the thing that it is about. */
 export function Hint({ tone = 'quiet', children }: Props): ReactNode {
+  // Phones do not speak an alert by themselves, as browsers do.
+  useEffect(() => {
+    if (children && tone !== 'quiet') AccessibilityInfo.announceForAccessibility(children);
+  }, [children, tone]);
+
   if (!children) return null;
   return (
     <View

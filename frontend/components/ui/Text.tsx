@@ -48,6 +48,7 @@ export function Text({
     <NativeText
       {...heading}
       {...props}
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={zoom < 1 ? [props.style, { zoom } as TextStyle] : props.style}
       className={`web:min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
     />

@@ -34,18 +34,21 @@ export function useSyncLoop(): void {
     if (!signedIn) return undefined;
     if (isDisconnected) dispatch(syncUpdated({ isOffline: true }));
 
+    // One last try, with no timer, since Android holds them all once the app is left.
+    if (!isForeground) return void dispatch(sync());
+
     let isStopped = false;
     let timer: ReturnType<typeof setTimeout>;
     const syncAfter = (delay: number, failures: number): void => {
       timer = setTimeout(() => {
         void dispatch(sync()).then((succeeded) => {
-          if (isStopped || !isForeground) return;
+          if (isStopped) return;
           if (succeeded) syncAfter(POLL_MS, 0);
           else syncAfter(retryDelay(failures + 1), failures + 1);
         });
       }, delay);
     };
-    syncAfter(isForeground ? SETTLE_MS : 0, 0);
+    syncAfter(SETTLE_MS, 0);
 
     return () => {
       isStopped = true;

@@ -18,7 +18,7 @@ export function useGridSize(dayCount: number): { gridWidth: number; letters: num
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const textScale = Math.min(fontScale * browserTextScale, MAX_GRID_TEXT_SCALE);
-  const available = width - left - right - (useIsWide() ? RAIL : 0);
+  const available = width - left - right - (useIsWide() ? left + RAIL : 0);
   const day = Math.max(SMALLEST_DAY * textScale, (available - MARGINS) / dayCount);
   return {
     gridWidth: Math.floor(MARGINS + day * dayCount),

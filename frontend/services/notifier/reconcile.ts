@@ -1,9 +1,9 @@
 import type { Reminder } from '@foredue/core/reminders/reminder';
-import { MINUTE } from '@foredue/core/time/units';
+import { HOUR } from '@foredue/core/time/units';
 import type { Notifier } from './notifier';
 
-// A reminder whose time has just come is no longer wanted, but may still be on its way.
-const DELIVERY_MS = 2 * MINUTE;
+// A reminder whose time has come is no longer wanted, but without exact alarms it can be this late.
+const DELIVERY_MS = HOUR;
 
 /** Makes the system's schedule match the wanted reminders, whatever it held or has lost. */
 export async function reconcile(

@@ -14,13 +14,40 @@ const ANDROID_12 = 31;
 
 type NoticeData = Pick<Reminder, 'at' | 'target'>;
 
-async function createChannels(): Promise<void> {
+async function setAlarm({ id, at, title, body, target }: Reminder): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { at, target } satisfies NoticeData },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: at,
+      channelId: target.kind,
+    },
+  });
+}
+
+async function scheduled(): Promise<Reminder[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content: { title, body, data } }) => ({
+    ...(data as NoticeData),
+    id: identifier,
+    title: title ?? '',
+    body: body ?? '',
+  }));
+}
+
+async function prepareAndroid(): Promise<void> {
   if (Platform.OS !== 'android') return;
+  // Android 13 shows its permission prompt only once a channel exists.
   for (const [id, name] of Object.entries(CHANNEL_NAMES)) {
     await Notifications.setNotificationChannelAsync(id, {
       name,
       importance: Notifications.AndroidImportance.HIGH,
     });
+  }
+  // A force-stop drops the alarms, while their reminders stay on the library's list.
+  for (const reminder of await scheduled()) {
+    if (reminder.at > Date.now()) await setAlarm(reminder);
   }
 }
 
@@ -50,40 +77,26 @@ export function createSystemNotifier(): Notifier | undefined {
         shouldSetBadge: false,
       }),
   });
-  // Android 13 shows its permission prompt only once a channel exists.
-  const channels = createChannels();
+  const ready = prepareAndroid();
   const permission = async (): Promise<Permission> =>
     permissionOf(await Notifications.getPermissionsAsync());
 
   return {
     permission,
     async requestPermission() {
-      await channels;
+      await ready;
       return permissionOf(await Notifications.requestPermissionsAsync());
     },
-    async schedule({ id, at, title, body, target }) {
+    async schedule(reminder) {
       if ((await permission()) !== 'granted') return 'denied';
-      await channels;
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { at, target } satisfies NoticeData },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: at,
-          channelId: target.kind,
-        },
-      });
+      await ready;
+      await setAlarm(reminder);
       return 'scheduled';
     },
-    async scheduled() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content }) => ({
-        id: identifier,
-        at: (content.data as NoticeData).at,
-      }));
-    },
+    scheduled: () => ready.then(scheduled),
     cancel: Notifications.cancelScheduledNotificationAsync,
     async clear() {
+      await ready;
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
     },
