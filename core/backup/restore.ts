@@ -1,10 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { stopTimer } from '../focus/timer';
-import { withDefaults } from '../records/defaults';
 import type { EntityName, RecordOf } from '../records/entities';
 import type { SyncedRecord } from '../records/entity';
 import type { Edit } from '../sync/edit';
-import { groupOf } from '../sync/merge';
+import { isUnset } from '../sync/isUnset';
 import { toInstant } from '../time/instant';
 import { BACKED_UP_ENTITIES, ownFields, type Backup, type HeldRecords } from './format';
 
@@ -27,26 +26,15 @@ function atRest(record: RecordOf<EntityName>, savedAt: number): Values {
   return { ...record, ...('runStartedAt' in record && stopTimer(record, savedAt)[0]?.fields) };
 }
 
-function isUnset(entity: EntityName, record: Values, field: string): boolean {
-  const blank: Values = { ...withDefaults(entity, record.id) };
-  const optional = groupOf(entity, field).filter((name) => blank[name] !== undefined);
-  return optional.length > 0 && optional.every((name) => isEqual(record[name], blank[name]));
-}
-
 function fieldsToTake(entity: EntityName, saved: Values, held: Values, isNewer: boolean): string[] {
-  const differing = ownFields(entity).filter((field) => !isEqual(saved[field], held[field]));
-  if (Date.parse(saved.createdAt) === Date.parse(held.createdAt)) return isNewer ? differing : [];
-
   // Settings and imports get the same id wherever they are made. A fresh import is newer than the
   // backup's, yet its empty notes are not an edit of the saved ones.
-  return differing.filter(
-    (field) => !isUnset(entity, saved, field) && (isNewer || isUnset(entity, held, field)),
-  );
-}
-
-/** The planner deletes its own sessions whenever it plans again. */
-function wasReplanned(record: Values): boolean {
-  return record.placedBy === 'planner' && record.state === 'planned';
+  const isRemade = Date.parse(saved.createdAt) !== Date.parse(held.createdAt);
+  return ownFields(entity).filter((field) => {
+    // An empty field may just mean that the backup's device had not heard of a tick or a note.
+    if (isEqual(saved[field], held[field]) || isUnset(entity, saved, field)) return false;
+    return isNewer || (isRemade && isUnset(entity, held, field));
+  });
 }
 
 function restoreRecord(
@@ -67,7 +55,7 @@ function restoreRecord(
   const taken = fieldsToTake(entity, saved, held, savedStamp > heldStamp);
   const fields = pick(saved, taken);
   if (held.deleted) {
-    return wasReplanned(held) ? null : ['revived', { fields: { ...fields, deleted: false } }];
+    return held.withdrawn ? null : ['revived', { fields: { ...fields, deleted: false } }];
   }
   const stamp = toInstant(Math.max(savedStamp, heldStamp));
   return taken.length > 0 ? ['updated', { fields, stamp }] : null;

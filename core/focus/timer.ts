@@ -75,6 +75,11 @@ export function stopTimer(session: FocusSession, now: number): SessionEdit[] {
   return isUnderway(session) ? [halt(session, 'abandoned', now)] : [];
 }
 
+/** Stamped no later than the record, so that whatever the student did with it elsewhere stands. */
+function endUnasked(session: FocusSession, at: number): SessionEdit {
+  return { ...halt(session, 'abandoned', at), stamp: session.updatedAt };
+}
+
 /** Starts or resumes a session. Any other that is underway stops, with its minutes counted. */
 export function runTimer(
   session: FocusSession,
@@ -83,9 +88,9 @@ export function runTimer(
   now: number,
 ): SessionEdit[] {
   if (session.state !== 'planned' && session.state !== 'paused') return [];
-  const others = sessions.filter(({ id }) => id !== session.id);
+  const others = sessions.filter((other) => isUnderway(other) && other.id !== session.id);
   return [
-    ...others.flatMap((other) => stopTimer(other, now)),
+    ...others.map((other) => endUnasked(other, now)),
     {
       entity: 'focusSession',
       id: session.id,
@@ -110,9 +115,5 @@ export function settleTimers(
   return sessions
     .filter((session) => isUnderway(session) && session.runDeviceId === deviceId)
     .filter((session) => session !== current || remainingMs(session, now) === 0)
-    .map((session) => ({
-      ...halt(session, 'abandoned', session === current ? now : runStartOf(current)),
-      // No later than the record, so that a pause or stop made elsewhere outranks this.
-      stamp: session.updatedAt,
-    }));
+    .map((session) => endUnasked(session, session === current ? now : runStartOf(current)));
 }

@@ -1,6 +1,5 @@
 import { withDefaults } from '../records/defaults';
 import type { FocusSession } from '../records/focusSession';
-import { deletion, type Edit } from '../sync/edit';
 import { plural } from '../text/plural';
 import { groupBy } from './groupBy';
 
@@ -13,17 +12,6 @@ export interface PlanChanges {
   added: ProposedSession[];
   /** Sessions of an earlier plan that give way. A moved session is one removed and one added. */
   removed: FocusSession[];
-}
-
-export function planEdits({ added, removed }: PlanChanges, newId: () => string): Edit[] {
-  return [
-    ...removed.map(({ id }) => deletion('focusSession', id)),
-    ...added.map((session): Edit => ({
-      entity: 'focusSession',
-      id: newId(),
-      fields: { ...session, state: 'planned' },
-    })),
-  ];
 }
 
 /** The sessions that there would be if the changes were accepted. */

@@ -3,7 +3,7 @@ import { daysBetween } from '../time/plainDate';
 import { dateAt, todayOf, type Clock } from '../time/zone';
 import { bookingsOf, type Booking, type SessionBooking } from './bookings';
 import { studyDays, WEEK_DAYS, type StudyDay } from './studyDays';
-import { tasksOf, type Task } from './tasks';
+import { byUrgency, dueInClass, tasksOf, type Task } from './tasks';
 import type { Workload } from './workload';
 
 /** A workload, read once into the planner's terms. A changed copy of it asks "what if?". */
@@ -24,13 +24,14 @@ export function situationOf(workload: Workload, clock: Clock): Situation<Session
   const tasks = all.filter(({ deadline }) => deadline > clock.now && deadline < Infinity);
   const lastDate = dateAt(tasks.at(-1)?.deadline ?? clock.now, clock.zone);
   const dayCount = Math.max(WEEK_DAYS, daysBetween(todayOf(clock), lastDate) + 1);
+  const days = studyDays(workload, dayCount, clock);
   return {
     clock,
     preferences: workload.preferences,
-    tasks,
+    tasks: tasks.map((task) => dueInClass(task, days, clock.now)).sort(byUrgency),
     overdue: all.filter(({ deadline }) => deadline <= clock.now),
     undated: all.filter(({ deadline }) => deadline === Infinity),
-    days: studyDays(workload, dayCount, clock),
+    days,
     bookings: bookingsOf(workload, clock),
   };
 }

@@ -70,7 +70,9 @@ export function flag(label: string): BooleanSchema {
 }
 
 export function uuid(label: string): StringSchema {
-  return checkedText(label, 'must be a UUID', (value) => UUID.test(value));
+  return checkedText(label, 'must be a UUID', (value) => UUID.test(value)).meta({
+    ignoresCase: true,
+  });
 }
 
 export function instant(label: string): StringSchema {

@@ -1,6 +1,7 @@
 import { MINUTE } from '../time/units';
 import { defineEntity, type RecordFrom } from './entity';
 import { choice, instant, text, uuid, wholeNumber } from './fields';
+import { withdrawalFields } from './withdrawal';
 
 export const MAX_SESSION_MINUTES = 240;
 export const MAX_PLACE_LENGTH = 60;
@@ -28,8 +29,12 @@ export const focusSessionEntity = defineEntity({
     runStartedAt: instant('Start of the run').nullable().default(null),
     /** The device that last started or resumed the timer. Only it completes the session. */
     runDeviceId: uuid('Device').nullable().default(null),
+    ...withdrawalFields,
   },
-  together: [['state', 'actualMinutes', 'startedAt', 'focusedMs', 'runStartedAt', 'runDeviceId']],
+  together: [
+    ['state', 'actualMinutes', 'startedAt', 'focusedMs', 'runStartedAt', 'runDeviceId'],
+    ['deleted', 'withdrawn'],
+  ],
 });
 
 export type FocusSession = RecordFrom<typeof focusSessionEntity>;

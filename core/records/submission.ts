@@ -3,7 +3,6 @@ import { defineEntity, type RecordFrom } from './entity';
 import {
   choice,
   dateOrInstant,
-  flag,
   instant,
   plainDate,
   requiredText,
@@ -13,6 +12,7 @@ import {
   webAddress,
   wholeNumber,
 } from './fields';
+import { withdrawalFields } from './withdrawal';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SUBJECT_LENGTH = 40;
@@ -42,9 +42,7 @@ export const submissionEntity = defineEntity({
       .noUnknown()
       .nullable()
       .default(null),
-    deleted: flag('Deleted').default(false),
-    /** Deleted by its repeat rather than by the student, so the repeat may bring it back. */
-    withdrawn: flag('Withdrawn').default(false),
+    ...withdrawalFields,
   },
   together: [
     ['status', 'doneAt'],

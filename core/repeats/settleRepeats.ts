@@ -4,6 +4,7 @@ import { derivedId } from '../records/ids';
 import type { Repeat } from '../records/repeat';
 import type { Step } from '../records/step';
 import type { Submission } from '../records/submission';
+import { RESTORED, WITHDRAWN } from '../records/withdrawal';
 import { dueAtOf } from '../submissions/deadline';
 import type { Edit } from '../sync/edit';
 import { TIME_ZERO } from '../time/instant';
@@ -33,8 +34,6 @@ interface Series {
 }
 
 const DAYS_AHEAD = 28;
-const WITHDRAWN = { deleted: true, withdrawn: true };
-const RESTORED = { deleted: false, withdrawn: false };
 
 function contentOf({ title, subject, notes, estimateMinutes }: Repeat): Patch<'submission'> {
   return { title, subject, notes, estimateMinutes };
@@ -46,6 +45,14 @@ function timingOf(turn: Turn, zone: Zone): Patch<'submission'> {
 
 function appliesOn({ appliesAfter }: Repeat, date: PlainDate): boolean {
   return appliesAfter === null || date > appliesAfter;
+}
+
+function isToDoBefore(
+  date: PlainDate,
+  { status, deleted, turn }: Occurrence,
+  today: PlainDate,
+): boolean {
+  return status === 'open' && !deleted && today < turn.date && turn.date < date;
 }
 
 /** What the repeat asks of an occurrence that exists. */
@@ -60,7 +67,11 @@ function wantedOf(occurrence: Occurrence, series: Series): Patch<'submission'> {
   if (date < today || !appliesOn(repeat, date)) return {};
 
   const [turn] = turnsBetween(repeat, timetable, date, date, zone);
-  if (!turn) return WITHDRAWN;
+  // As when a tick that brought this one forward is undone.
+  const isPremature = occurrences.some(
+    (other) => other.isTouched && isToDoBefore(date, other, today),
+  );
+  if (!turn || isPremature) return WITHDRAWN;
   // Compared by wall time, or devices in two zones would rewrite the deadline in turn for ever.
   return { ...RESTORED, ...contentOf(repeat), ...(turn.time !== time && timingOf(turn, zone)) };
 }
@@ -78,11 +89,7 @@ function additions({ repeat, occurrences, timetable, today, zone }: Series): Edi
   if (repeat.deleted) return [];
   const edits: Edit[] = [];
   for (const turn of turnsBetween(repeat, timetable, today, addDays(today, DAYS_AHEAD), zone)) {
-    const isNextShown = occurrences.some(
-      ({ status, deleted, turn: { date } }) =>
-        status === 'open' && !deleted && today < date && date < turn.date,
-    );
-    if (isNextShown) break;
+    if (occurrences.some((other) => isToDoBefore(turn.date, other, today))) break;
 
     const id = derivedId('occurrence', repeat.id, turn.date);
     const exists = occurrences.some((other) => other.id === id || other.turn.date === turn.date);

@@ -15,11 +15,13 @@ export class InvalidField extends Error {
 
 function readerOf<Value>(field: string, schema: Field<Value>): (value: unknown) => Value {
   const isValid = quickCheck(schema);
+  const ignoresCase = schema.meta()?.ignoresCase === true;
   return (value) => {
     try {
-      return isValid(value)
+      const valid = isValid(value)
         ? value
         : schema.validateSync(value, { strict: true, disableStackTrace: true });
+      return ignoresCase && typeof valid === 'string' ? (valid.toLowerCase() as Value) : valid;
     } catch (error) {
       // yup tests an object before its members, so a test can trip over a member of the wrong type.
       throw new InvalidField(
@@ -70,7 +72,7 @@ export function readChange(input: unknown): Change & { id: string } {
   return {
     id: read.id(change.id),
     entity,
-    entityId: read.entityId(change.entityId).toLowerCase(),
+    entityId: entities[entity].onlyId ?? read.entityId(change.entityId),
     op: read.op(change.op),
     payload: readPayload(entity, change.payload),
   };

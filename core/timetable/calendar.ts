@@ -42,7 +42,9 @@ function weeksOff(timetable: Timetable, from: PlainDate, until: PlainDate): Set<
 export function weekOn(timetable: Timetable, date: PlainDate): Week {
   const { weekAStartsOn, holidaysPauseRotation } = timetable.config;
   if (weekAStartsOn === null) return 'A';
-  const [from, until] = [mondayOf(weekAStartsOn), mondayOf(date)].sort() as [PlainDate, PlainDate];
+  // Where calendars begin on Sunday, a student picks that day for the week that follows it.
+  const weekA = mondayOf(addDays(weekAStartsOn, 1));
+  const [from, until] = [weekA, mondayOf(date)].sort() as [PlainDate, PlainDate];
   const paused = holidaysPauseRotation ? weeksOff(timetable, from, until).size : 0;
   return (daysBetween(from, until) / 7 - paused) % 2 === 0 ? 'A' : 'B';
 }

@@ -40,6 +40,7 @@ export function createDevice(server, now = () => Date.now()) {
       session = signedIn;
       await database.write((sql) => adoptTrial(sql, owner()));
     },
+    save: (edits) => writeEdits(replica(), edits),
     edit: (id, fields, entity = 'submission') => writeEdits(replica(), [{ entity, id, fields }]),
     async add(title, id = randomUUID()) {
       await device.edit(id, { title, status: 'open', source: 'manual' });

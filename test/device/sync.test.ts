@@ -106,13 +106,17 @@ test('3 trial items join an account of 5, though the upload is cut and retried',
   expect(await phone.titles()).toEqual(await trial.titles());
 });
 
-test('a trial’s settings fill an account that has none, and never replace them', async () => {
+test('a trial’s settings fill those that an account has not set, and replace none', async () => {
+  await phone.edit(TIMETABLE_CONFIG_ID, { showWeekend: true }, 'timetableConfig');
+  await phone.sync();
   for (const periodsPerDay of [8, 4]) {
     const trial = createDevice(server, now);
     await trial.edit(TIMETABLE_CONFIG_ID, { periodsPerDay }, 'timetableConfig');
     await trial.signIn(server.signIn(MAYA));
     await trial.sync();
-    expect(await trial.records('timetableConfig')).toMatchObject([{ periodsPerDay: 8 }]);
+    expect(await trial.records('timetableConfig')).toMatchObject([
+      { periodsPerDay: 8, showWeekend: true },
+    ]);
   }
 });
 

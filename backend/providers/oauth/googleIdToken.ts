@@ -51,7 +51,7 @@ export async function verifyGoogleIdToken(
   }).catch((error: unknown) => {
     throw error instanceof errors.JOSEError ? new GrantRefused('google') : error;
   });
-  if (payload.nonce !== nonce) throw new GrantRefused('google');
+  if (nonce !== undefined && payload.nonce !== nonce) throw new GrantRefused('google');
 
   const email = payload.email?.toLowerCase() ?? null;
   const isGoogleMailbox = Boolean(payload.hd) || Boolean(email?.endsWith('@gmail.com'));

@@ -13,7 +13,7 @@ export function OpenElsewhere(): ReactNode {
         level={1}
         icon="browsers-outline"
         title="Open in another tab"
-        detail="Foredue works in one tab at a time. All your work is there."
+        detail="Foredue works in one tab at a time. Save anything that you are typing there first."
       />
     </ScreenFrame>
   );

@@ -1,11 +1,11 @@
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import type { Mend } from '@foredue/core/planner/mend';
-import { describeChanges, planEdits } from '@foredue/core/planner/planChanges';
+import { describeChanges } from '@foredue/core/planner/planChanges';
 import { useTask } from '@/hooks/feedback/useTask';
-import { useSave } from '@/hooks/records/useSave';
 import { useWhileInView } from '@/hooks/records/useWhileInView';
+import { useAppDispatch } from '@/store/hooks';
 import { selectMend } from '@/store/plan/selectors';
+import { acceptPlan } from '@/store/plan/thunks';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -17,9 +17,9 @@ const CAUSES: Record<Mend['cause'], string> = {
 };
 
 export function MendOffer(): ReactNode {
-  const save = useSave();
+  const dispatch = useAppDispatch();
   const mend = useWhileInView(selectMend);
-  const mending = useTask((changes: Mend) => save(planEdits(changes, randomUUID), 'Plan mended'));
+  const mending = useTask((changes: Mend) => dispatch(acceptPlan(changes, 'Plan mended')));
   if (!mend) return null;
   return (
     <Banner

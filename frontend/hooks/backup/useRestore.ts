@@ -4,7 +4,8 @@ import { planRestore } from '@foredue/core/backup/restore';
 import { describeEdits } from '@foredue/core/backup/wording';
 import { useTask, type Task } from '@/hooks/feedback/useTask';
 import { useSave } from '@/hooks/records/useSave';
-import { useAppSelector } from '@/store/hooks';
+import { confirmationShown } from '@/store/feedback/slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 /** Each description is empty when there is nothing of its kind. */
 interface RestorePreview {
@@ -17,6 +18,7 @@ interface RestorePreview {
 }
 
 export function useRestore(backup: Backup, onRestored: () => void): RestorePreview {
+  const dispatch = useAppDispatch();
   const save = useSave();
   const records = useAppSelector((state) => state.records);
   const [openedAt] = useState(Date.now);
@@ -33,7 +35,10 @@ export function useRestore(backup: Backup, onRestored: () => void): RestorePrevi
     setRevives,
     restore: useTask(async () => {
       const edits = [...added, ...updated, ...(revives ? revived : [])];
-      if (await save(edits, 'Backup restored')) onRestored();
+      // Without Undo, which would delete these records from any account that has them already.
+      if (!(await save(edits))) return;
+      dispatch(confirmationShown({ message: 'Backup restored' }));
+      onRestored();
     }),
   };
 }

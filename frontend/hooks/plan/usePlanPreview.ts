@@ -1,13 +1,12 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { planEdits, sessionsAfter, type ProposedSession } from '@foredue/core/planner/planChanges';
+import { sessionsAfter, type ProposedSession } from '@foredue/core/planner/planChanges';
 import type { WeekPlan } from '@foredue/core/planner/planWeek';
 import type { FocusSession } from '@foredue/core/records/focusSession';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectWeekPlan } from '@/store/plan/selectors';
+import { acceptPlan } from '@/store/plan/thunks';
 import { selectSessions } from '@/store/records/selectors';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
-import { useSave } from '../records/useSave';
 
 export interface SessionMove {
   session: ProposedSession;
@@ -36,7 +35,7 @@ interface Draft {
 
 /** The plan follows the records and the clock until the student touches it, and then holds still. */
 export function usePlanPreview(): PlanPreview {
-  const save = useSave();
+  const dispatch = useAppDispatch();
   const [draft, setDraft] = useState<Draft>();
   const plan = useAppSelector((state) => draft?.plan ?? selectWeekPlan(state));
   const sessions = useAppSelector(selectSessions);
@@ -63,7 +62,7 @@ export function usePlanPreview(): PlanPreview {
     startAgain: () => setDraft(undefined),
     async accept() {
       setDraft({ plan, isEdited, isAccepting: true });
-      if (await save(planEdits(plan, randomUUID), 'Your week is planned')) close();
+      if (await dispatch(acceptPlan(plan, 'Your week is planned'))) close();
       else setDraft(draft);
     },
   };

@@ -1,8 +1,15 @@
 import { entities } from '@foredue/core/records/entities';
+import { isUnset } from '@foredue/core/sync/isUnset';
 import type { PullResponse } from '@foredue/core/sync/protocol';
 import { TIME_ZERO, toInstant } from '@foredue/core/time/instant';
 import { MINUTE } from '@foredue/core/time/units';
-import { entriesFor, entriesIn, removeEntries, type QueueEntry } from '../database/changeQueue';
+import {
+  entriesFor,
+  entriesIn,
+  putEntries,
+  removeEntries,
+  type QueueEntry,
+} from '../database/changeQueue';
 import { layChangesOver } from '../database/layChanges';
 import { keyOf, readRows, type ShownRecords } from '../database/recordRows';
 import type { Sql } from '../database/sql';
@@ -13,13 +20,27 @@ function isTrialSetting({ change }: QueueEntry): boolean {
   return entities[change.entity].onlyId !== undefined && change.payload.updatedAt === TIME_ZERO;
 }
 
+/** An account's settings may be an earlier trial's. Both would be at time zero, and the later would win. */
+function yieldingTo({ changes }: PullResponse, entry: QueueEntry): QueueEntry {
+  const { entity, entityId, payload } = entry.change;
+  const theirs = { ...changes.find((pulled) => pulled.entityId === entityId)?.payload };
+  const free = Object.entries(payload).filter(([field]) => isUnset(entity, theirs, field));
+  const rest = { ...Object.fromEntries(free), updatedAt: payload.updatedAt };
+  return { ...entry, change: { ...entry.change, payload: rest } };
+}
+
 async function storePage(sql: Sql, owner: string, page: PullResponse): Promise<ShownRecords> {
   // Only a finished pull is sure to hold the server's ruling on every acknowledged change.
   const settled = page.hasMore ? [] : await entriesIn(sql, owner, 'acknowledged');
   if (page.changes.length + settled.length === 0) return {};
 
-  const overruled = (await entriesFor(sql, owner, page.changes)).filter(isTrialSetting);
-  await removeEntries(sql, [...settled, ...overruled]);
+  const trialSettings = (await entriesFor(sql, owner, page.changes)).filter(isTrialSetting);
+  await putEntries(
+    sql,
+    owner,
+    trialSettings.map((entry) => yieldingTo(page, entry)),
+  );
+  await removeEntries(sql, settled);
 
   const rows = await readRows(
     sql,

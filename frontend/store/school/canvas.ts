@@ -55,8 +55,11 @@ export function disconnectCanvas(): AppThunk {
 export function syncCanvasOnSchedule(isDue = isSyncDue): AppThunk {
   return (dispatch, getState) =>
     turns.runExclusive(async () => {
+      const signedIn = selectSignedIn(getState());
       const credentials = await dispatch(loadCanvasCredentials());
       if (!credentials || !(await dispatch(sync()))) return;
+      // Someone else may have signed in during the wait.
+      if (selectSignedIn(getState()) !== signedIn) return;
 
       const link = selectCanvasLink(getState());
       // Another device has disconnected Canvas, or linked another school's.

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isWorking } from '@foredue/core/canvas/link';
+import type { SchoolLinks } from '@foredue/core/imports/isLinked';
 import type { KnownRecords } from '@foredue/core/imports/planImport';
 import { CANVAS_LINK_ID, type CanvasLink } from '@foredue/core/records/canvasLink';
 import { selectClock } from '../clock/slice';
@@ -17,6 +18,11 @@ export const selectCourses = createSelector([liveRecords('course')], (courses) =
 export function selectCanvasLink(state: RootState): CanvasLink | undefined {
   return selectRecord(state, 'canvasLink', CANVAS_LINK_ID);
 }
+
+export const selectSchoolLinks = createSelector(
+  [selectCanvasLink, selectFeeds],
+  (canvas, feeds): SchoolLinks => ({ canvas, feeds }),
+);
 
 /** A line for each link that has stopped, and empty when all is well. */
 export function selectLinkProblems(state: RootState): string {

@@ -1,9 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isLinked } from '@foredue/core/imports/isLinked';
 import type { Step } from '@foredue/core/records/step';
-import type { Submission } from '@foredue/core/records/submission';
 import { daysLeft } from '@foredue/core/submissions/deadline';
 import { selectDayClock } from '../clock/slice';
 import { selectOpenSubmissions, selectSteps } from '../records/selectors';
+import { selectSchoolLinks } from '../school/selectors';
 import type { RootState } from '../state';
 
 const NO_STEPS: Step[] = [];
@@ -22,25 +23,13 @@ export function selectStepsOf(state: RootState, submissionId: string): Step[] {
   return selectStepsBySubmission(state).get(submissionId) ?? NO_STEPS;
 }
 
-/** The sources whose titles and due dates a link still sets, and would set back if they were changed. */
-export const selectLinkedSources = createSelector(
-  [
-    (state: RootState) => state.records.canvasLink,
-    (state: RootState) => state.records.calendarFeed,
-  ],
-  (canvasLinks, feeds): Submission['source'][] => {
-    if ([...feeds.values()].some((feed) => !feed.deleted)) return ['canvas', 'calendar'];
-    return [...canvasLinks.values()].some((link) => !link.deleted) ? ['canvas'] : [];
-  },
-);
-
 export const selectMovableOverdue = createSelector(
-  [selectOpenSubmissions, selectDayClock, selectLinkedSources],
-  (open, clock, linked) => {
+  [selectOpenSubmissions, selectDayClock, selectSchoolLinks],
+  (open, clock, links) => {
     const firstOnTime = open.findIndex(
       ({ dueAt }) => dueAt === null || daysLeft(dueAt, clock) >= 0,
     );
     const overdue = firstOnTime === -1 ? open : open.slice(0, firstOnTime);
-    return overdue.filter(({ source }) => !linked.includes(source));
+    return overdue.filter((submission) => !isLinked(submission, links));
   },
 );

@@ -1,10 +1,9 @@
 import { Mutex } from 'async-mutex';
 import type { PushRequest } from '@foredue/core/sync/protocol';
-import { SECOND } from '@foredue/core/time/units';
-import type { Api } from '@/services/api/api';
 import { entriesIn } from '@/services/database/changeQueue';
 import { readProgress } from '@/services/database/syncProgress';
 import { deviceZoneName } from '@/services/device/clock';
+import { patientApi } from '@/services/sync/patientApi';
 import { requeueRejected } from '@/services/sync/push';
 import { syncOnce } from '@/services/sync/syncOnce';
 import type { SyncRun } from '@/services/sync/syncRun';
@@ -15,20 +14,7 @@ import { replicaOf, showRecords } from '../records/thunks';
 import type { AppThunk } from '../state';
 import { syncUpdated } from './slice';
 
-const SLOW_AFTER_MS = 5 * SECOND;
-
 const rounds = new Mutex();
-
-function noticingSlowness(api: Api, onSlow: () => void): Api {
-  return async (request) => {
-    const timer = setTimeout(onSlow, SLOW_AFTER_MS);
-    try {
-      return await api(request);
-    } finally {
-      clearTimeout(timer);
-    }
-  };
-}
 
 function reportZone({ api, timeZone }: SyncRun): AppThunk {
   return async (dispatch, getState) => {
@@ -64,7 +50,7 @@ export function sync({ retryRejected = false } = {}): AppThunk<Promise<boolean>>
       };
       const run: SyncRun = {
         ...replicaOf(database, owner),
-        api: noticingSlowness(dispatch(sessionApi()), () => setOffline(true)),
+        api: patientApi(dispatch(sessionApi()), () => setOffline(true)),
         timeZone: deviceZoneName(),
         onRecords: (records) => dispatch(showRecords(owner, records)),
       };

@@ -82,7 +82,7 @@ describe('into an app that is in use', () => {
   });
 
   test('the later version wins, whichever side has it', () => {
-    const edited = { ...essay, title: 'Final essay', notes: null, updatedAt: LATER };
+    const edited = { ...essay, title: 'Final essay', notes: 'Two pages', updatedAt: LATER };
     expect(restore({ submission: [essay] }, { submission: [edited] }).essay).toEqual(edited);
     expect(restore({ submission: [edited] }, { submission: [essay] }).essay).toEqual(edited);
   });
@@ -98,8 +98,19 @@ describe('into an app that is in use', () => {
 
   test('sessions that the planner replaced are not offered back', () => {
     const session = aSession({ ...made, placedBy: 'planner' });
-    const here = { focusSession: [{ ...session, deleted: true, updatedAt: LATER }] };
+    const here = {
+      focusSession: [{ ...session, deleted: true, withdrawn: true, updatedAt: LATER }],
+    };
     expect(restore({ focusSession: [session] }, here).revived).toEqual([]);
+  });
+
+  test('a newer backup from a device that had not heard of a tick does not reopen the work', () => {
+    const saved = { ...essay, status: 'open', doneAt: null, notes: 'Two pages', updatedAt: LATER };
+    const ticked = { ...essay, status: 'done', doneAt: made.updatedAt };
+    expect(restore({ submission: [saved] }, { submission: [ticked] }).essay).toMatchObject({
+      status: 'done',
+      notes: 'Two pages',
+    });
   });
 
   test('nothing is deleted', () => {

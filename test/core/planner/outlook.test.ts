@@ -6,12 +6,26 @@ import { remediesFor } from '@foredue/core/planner/remedies';
 import { clockAt } from '../../fixtures/clock';
 import { MONDAY_NOON, work } from '../../fixtures/planner/diary';
 import { accepting, aWorkload, withSubmission } from '../../fixtures/planner/workload';
-import { aSession } from '../../fixtures/records';
+import { aClass, aSession } from '../../fixtures/records';
 
 const outlookOf = (workload) => Object.fromEntries(outlookFor(workload, MONDAY_NOON));
 const planned = (workload) => accepting(workload, planWeek(workload, MONDAY_NOON), MONDAY_NOON);
 const having = (...submissions) => aWorkload({ submissions });
 const startBy = (day) => ({ kind: 'startBy', date: `2027-01-${day}` });
+
+test('work due on a day that its subject meets must be ready for that lesson', () => {
+  const dueFriday = (title, subject, source = 'manual') => work(title, 15, 45, { subject, source });
+  const workload = aWorkload({
+    classes: [aClass({ subject: 'Maths', weekday: 5 })],
+    submissions: [
+      dueFriday('Sums', 'maths'),
+      dueFriday('Quiz', 'Maths', 'canvas'),
+      dueFriday('Map', 'Art'),
+    ],
+  });
+  expect(outlookOf(workload)).toEqual({ Sums: startBy(14), Quiz: startBy(15), Map: startBy(15) });
+  expect(outlookFor(workload, clockAt('2027-01-15 12:00')).get('Sums')).toEqual(startBy(15));
+});
 
 describe('the estimate', () => {
   const took = { First: 20, Second: 33, Marathon: 200, Unfinished: 10 };

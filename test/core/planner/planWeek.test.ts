@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { planEdits } from '@foredue/core/planner/planChanges';
+import { planEdits } from '@foredue/core/planner/planEdits';
 import { planWeek } from '@foredue/core/planner/planWeek';
 import { clockAt } from '../../fixtures/clock';
 import { diary, MONDAY_NOON, work } from '../../fixtures/planner/diary';
@@ -97,8 +97,12 @@ describe('a plan for the week', () => {
   test('becomes ordinary sessions at the usual place', () => {
     const plan = planOf({ submissions: [work('Sums', 12, 30)], place: 'Library' });
     const fields = { submissionId: 'Sums', state: 'planned', place: 'Library', plannedMinutes: 30 };
-    expect(planEdits(plan, () => 'new')).toMatchObject([
-      { entity: 'focusSession', id: 'new', fields },
-    ]);
+    expect(planEdits(plan, new Map())).toMatchObject([{ entity: 'focusSession', fields }]);
+  });
+
+  test('leaves out a school’s undated items until they have an estimate', () => {
+    const imported = (title, minutes) => work(title, null, minutes, { externalId: title });
+    const plan = planOf({ submissions: [imported('Attendance', null), imported('Reading', 30)] });
+    expect(plan.added).toMatchObject([{ submissionId: 'Reading' }]);
   });
 });

@@ -44,6 +44,10 @@ describe('A and B weeks', () => {
     expect(weeks({})).toBe('BABA');
   });
 
+  test('begin the next day when a Sunday is picked', () => {
+    expect(weeks({ weekAStartsOn: '2026-12-20' })).toBe('BABA');
+  });
+
   test('skip a week of holiday only when the student says so', () => {
     const holidays = [['2026-12-24', '2027-01-01']];
     expect(weeks({ holidays })).toBe('BABA');

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isLinked } from '@foredue/core/imports/isLinked';
 import type { Submission } from '@foredue/core/records/submission';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -7,21 +8,25 @@ import { Hint } from '@/components/ui/Hint';
 import { Missing } from '@/components/ui/Missing';
 import { useEditSubmission } from '@/hooks/submissions/useEditSubmission';
 import { useAppSelector } from '@/store/hooks';
-import { selectLinkedSources } from '@/store/submissions/selectors';
+import { selectSchoolLinks } from '@/store/school/selectors';
 
 function EditSubmission({ submission }: { submission: Submission }): ReactNode {
   const editor = useEditSubmission(submission);
-  const isLinked = useAppSelector(selectLinkedSources).includes(submission.source);
-  const owner = submission.source === 'canvas' ? 'Canvas' : 'Your school calendar';
+  const linkedTo = isLinked(submission, useAppSelector(selectSchoolLinks)) && submission.source;
   return (
     <FormScreen title="Edit submission" editor={editor}>
       <Hint tone="warning">
         {submission.deleted && 'This has been deleted. Saving brings it back.'}
       </Hint>
       <Hint>
-        {isLinked && `${owner} owns the title and due date. The rest is yours to change.`}
+        {linkedTo === 'canvas' &&
+          'Canvas owns the title and due date. The rest is yours to change.'}
       </Hint>
-      <SubmissionFields {...editor} isLinked={isLinked} />
+      <Hint>
+        {linkedTo === 'calendar' &&
+          'If this is from a linked calendar, the next sync sets its title and due date back.'}
+      </Hint>
+      <SubmissionFields {...editor} isLinked={linkedTo === 'canvas'} />
     </FormScreen>
   );
 }

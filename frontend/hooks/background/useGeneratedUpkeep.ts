@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { selectToday } from '@/store/clock/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { keepRepeatsGoing } from '@/store/submissions/thunks';
+import { settleGenerated } from '@/store/records/settleGenerated';
 import { afterPaint } from './afterPaint';
 
-export function useRepeatUpkeep(): void {
+export function useGeneratedUpkeep(): void {
   const dispatch = useAppDispatch();
   const records = useAppSelector((state) => state.records);
   const today = useAppSelector(selectToday);
 
-  useEffect(() => afterPaint(() => dispatch(keepRepeatsGoing())), [dispatch, records, today]);
+  useEffect(() => afterPaint(() => dispatch(settleGenerated())), [dispatch, records, today]);
 }
