@@ -18,11 +18,13 @@ export default {
     },
     // In px rather than rem, so that large text in a browser leaves the layout alone, as on a phone.
     spacing: Object.fromEntries(
-      Object.entries<string>(defaultTheme.spacing).map(([step, size]) => [
+      Object.entries<string>({ ...defaultTheme.spacing }).map(([step, size]) => [
         step,
         size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
       ]),
     ),
+    // A basis is the room that some text needs, so it does grow.
+    flexBasis: defaultTheme.spacing,
     extend: {
       fontFamily: Object.fromEntries(
         Object.entries(FONTS).map(([weight, family]) => [

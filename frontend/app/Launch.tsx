@@ -3,7 +3,8 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { preloadDeferred } from '@/components/navigation/deferred';
-import { useAppDispatch } from '@/store/hooks';
+import { selectOwner } from '@/store/account/slice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { launch } from '@/store/launch';
 import { FONT_FILES } from '@/theme/fontFiles';
 
@@ -12,17 +13,18 @@ const FIRST_SCREEN_MS = 300;
 
 void preventAutoHideAsync();
 
-/** Keeps the splash screen up until the fonts and the student's records are loaded. */
+/** Keeps the splash screen up until the fonts and the student's open work are loaded. */
 export function Launch({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
   const { showBoundary } = useErrorBoundary();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const [hasRecords, setHasRecords] = useState(false);
-  const isReady = hasRecords && (hasFonts || fontError !== null);
+  const [hasLaunched, setHasLaunched] = useState(false);
+  const hasOpenWork = useAppSelector(selectOwner) !== null;
+  const isReady = (hasLaunched || hasOpenWork) && (hasFonts || fontError !== null);
 
   useEffect(() => {
     dispatch(launch()).then(
-      () => setHasRecords(true),
+      () => setHasLaunched(true),
       (error: unknown) => {
         hideSplash();
         showBoundary(error);

@@ -10,7 +10,8 @@ const turns = new Mutex();
 export function launch(): AppThunk {
   return (dispatch, getState) =>
     turns.runExclusive(async () => {
-      if (getState().account.session) return;
+      const { session, awaitsPast } = getState().account;
+      if (session && !awaitsPast) return;
       await dispatch(restoreSettings());
       await dispatch(restoreSession());
     });

@@ -25,7 +25,7 @@ export function paperTheme({ mode, colors, reducesMotion }: Theme): MD3Theme {
       surfaceVariant: colors.card,
       onSurface: colors.ink,
       onSurfaceVariant: colors.quiet,
-      outline: colors.line,
+      outline: colors.outline,
       error: colors.danger,
       backdrop: colors.scrim,
       elevation: { ...PaperDefaults.colors.elevation, level3: colors.card },

@@ -28,11 +28,11 @@ test('lines typed one after another are each saved once, as their chips showed',
 
 test('a dismissed chip gives its words back to the title', async ({ page, backend }) => {
   const account = await openSampleTerm(page, backend);
-  await field(page, 'Quick add').fill('history Bloody Sunday notes');
+  await field(page, 'Quick add').fill('history Gloomy Sunday notes');
   await expect(button(page, 'Remove subject History')).toBeVisible();
   await page.getByRole('button', { name: 'Remove due date' }).click();
   await page.keyboard.press('Enter');
-  await saved(account, 'Bloody Sunday notes').toMatchObject([{ subject: 'History', dueAt: null }]);
+  await saved(account, 'Gloomy Sunday notes').toMatchObject([{ subject: 'History', dueAt: null }]);
 });
 
 test('a line without a title is kept with the reason, and an addition can be undone', async ({

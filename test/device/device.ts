@@ -52,8 +52,12 @@ export function createDevice(server, now = () => Date.now()) {
         api: createApi(create({ adapter: (request) => line.adapter(request) }), session.token),
         onRecords() {},
       }),
-    records: async (entity = 'submission') =>
-      (await database.read((sql) => readShownRecords(sql, owner())))[entity] ?? [],
+    async records(entity = 'submission') {
+      const eras = ['current', 'past'].map((era) =>
+        database.read((sql) => readShownRecords(sql, owner(), era)),
+      );
+      return (await Promise.all(eras)).flatMap((records) => records[entity] ?? []);
+    },
     titles: async () =>
       (await device.records())
         .filter(({ deleted }) => !deleted)

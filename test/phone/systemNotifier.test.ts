@@ -3,8 +3,16 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createSystemNotifier } from '@/services/notifier/systemNotifier';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => {
+  const calls = `setNotificationHandler setNotificationChannelAsync getPermissionsAsync
+    requestPermissionsAsync scheduleNotificationAsync getAllScheduledNotificationsAsync
+    getLastNotificationResponse clearLastNotificationResponse addNotificationResponseReceivedListener`;
+  return {
+    ...jest.requireActual('expo-notifications/src/Notifications.types'),
+    ...jest.requireActual('expo-notifications/src/NotificationChannelManager.types'),
+    ...Object.fromEntries(calls.split(/\s+/).map((name) => [name, jest.fn()])),
+  };
+});
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exact alarms' },
   startActivityAsync: jest.fn(),

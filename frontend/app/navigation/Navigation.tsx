@@ -1,6 +1,6 @@
 import { NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { selectOwner } from '@/store/account/slice';
+import { selectAwaitsPast, selectOwner } from '@/store/account/slice';
 import { useAppSelector } from '@/store/hooks';
 import { navigationTheme } from '@/theme/libraryThemes';
 import { useTheme } from '@/theme/useTheme';
@@ -18,6 +18,7 @@ const HOME = { routes: [{ name: 'Tabs' }] };
 export function Navigation({ startsOnHome }: { startsOnHome: boolean }): ReactNode {
   const theme = useTheme();
   const owner = useAppSelector(selectOwner);
+  const awaitsPast = useAppSelector(selectAwaitsPast);
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer
@@ -28,7 +29,7 @@ export function Navigation({ startsOnHome }: { startsOnHome: boolean }): ReactNo
       onReady={() => setIsReady(true)}
     >
       <RootStack />
-      {isReady && owner !== null && <BackgroundWork key={owner} />}
+      {isReady && owner !== null && !awaitsPast && <BackgroundWork key={owner} />}
     </NavigationContainer>
   );
 }

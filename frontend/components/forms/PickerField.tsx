@@ -22,7 +22,7 @@ export function PickerField({
   return (
     <Field label={label} error={error} hideLabel={hideLabel}>
       <View
-        className={`min-h-[52px] flex-row items-center rounded-2xl border bg-card pl-3 ${canClear ? '' : 'pr-3'} ${error ? 'border-danger' : 'border-line'}`}
+        className={`min-h-[52px] flex-row items-center rounded-2xl border bg-card pl-3 ${canClear ? '' : 'pr-3'} ${error ? 'border-danger' : 'border-outline'}`}
       >
         <SystemPicker {...picker} />
         {canClear && (

@@ -22,7 +22,7 @@ export function TabScreen({ title, subtitle, actions, ...frame }: Props): ReactN
         header={
           <View className="gap-3 px-5 pb-3 pt-5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <Text level={1} variant="title" maxFontSizeMultiplier={1.5}>
+              <Text level={1} variant="title" maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
               <View className="flex-row gap-2">{actions}</View>

@@ -1,16 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
+import { selectAwaitsPast } from '@/store/account/slice';
+import { useAppSelector } from '@/store/hooks';
 
-function Scene({ children }: { children: ReactNode }): ReactNode {
-  const hiding = useIsFocused() ? '' : 'web:[content-visibility:hidden]';
-  return <View className={`flex-1 ${hiding}`}>{children}</View>;
+interface Props {
+  route: { name: string };
+  children: ReactNode;
 }
 
-/**
- * In a browser, hides a covered screen from sight and keyboard but keeps its layout. The navigators'
- * own `display: none` throws that away, and laying Home out again takes two frames.
- */
-export const sceneLayout = Platform.select({
-  web: ({ children }: { children: ReactNode }): ReactElement => <Scene>{children}</Scene>,
-});
+const NEED_NO_PAST = ['Tabs', 'Home'];
+
+function Scene({ route, children }: Props): ReactNode {
+  const mustWait = useAppSelector(selectAwaitsPast) && !NEED_NO_PAST.includes(route.name);
+  // This hides a covered screen from sight and keyboard, but keeps its layout. The navigators' own
+  // `display: none` throws that away, and laying Home out again takes two frames.
+  const hiding = useIsFocused() ? '' : 'web:[content-visibility:hidden]';
+  return <View className={`flex-1 ${hiding}`}>{!mustWait && children}</View>;
+}
+
+/** Shows a screen only while it is on top, and once the records that it may need are loaded. */
+export function sceneLayout({ route, children }: Props): ReactElement {
+  return <Scene route={route}>{children}</Scene>;
+}

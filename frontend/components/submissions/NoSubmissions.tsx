@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Submission } from '@foredue/core/records/submission';
-import { selectSignedIn } from '@/store/account/slice';
+import { selectAwaitsPast, selectSignedIn } from '@/store/account/slice';
 import { useAppSelector } from '@/store/hooks';
 import { selectSubmissions } from '@/store/records/selectors';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,6 +19,7 @@ export function NoSubmissions({
       selectSignedIn(state) !== null && state.sync.syncedAt === null && !state.sync.isOffline,
   );
 
+  if (useAppSelector(selectAwaitsPast)) return null;
   if (isSearching) {
     const detail = `Try other words, or look under ${status === 'open' ? 'Done' : 'Open'}.`;
     return <EmptyState icon="search" title="Nothing matches" detail={detail} />;

@@ -24,7 +24,12 @@ export function Screen({ title, actions, ...frame }: Props): ReactNode {
       header={
         <View className="flex-row items-center gap-2 px-5 py-3">
           <IconButton icon="chevron-back" name="Back" onPress={goBack} />
-          <Text level={1} variant="heading" className="flex-1 pl-1">
+          <Text
+            level={1}
+            variant="heading"
+            maxFontSizeMultiplier={actions ? 1.1 : 1.4}
+            className="flex-1 pl-1"
+          >
             {title}
           </Text>
           {actions}

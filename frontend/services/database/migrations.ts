@@ -9,8 +9,10 @@ const MIGRATIONS = [
      id TEXT NOT NULL,
      confirmed TEXT, -- as the server last sent it
      edited TEXT,    -- that, with this device's pending changes on top
+     era TEXT NOT NULL CHECK (era IN ('current', 'past')),
      PRIMARY KEY (owner, entity, id)
    ) WITHOUT ROWID;
+   CREATE INDEX records_by_era ON records (owner, era, entity);
    CREATE TABLE pending_changes (
      position INTEGER PRIMARY KEY AUTOINCREMENT,
      owner TEXT NOT NULL,

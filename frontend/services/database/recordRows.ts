@@ -1,3 +1,4 @@
+import { isUnderway } from '@foredue/core/focus/timer';
 import type { EntityName, RecordOf } from '@foredue/core/records/entities';
 import type { Sql } from './sql';
 
@@ -26,11 +27,20 @@ export function shownOf(row: RecordRow | undefined): AnyRecord | undefined {
   return row?.edited ?? row?.confirmed;
 }
 
-export async function readShownRecords(sql: Sql, owner: string): Promise<ShownRecords> {
+/** Years of finished work are `past`. They are read last, so that Home need not wait for them. */
+type Era = 'current' | 'past';
+
+function eraOf(record: AnyRecord): Era {
+  const isDone = 'status' in record && record.status === 'done';
+  const isOver = 'state' in record && record.state !== 'planned' && !isUnderway(record);
+  return record.deleted || isDone || isOver ? 'past' : 'current';
+}
+
+export async function readShownRecords(sql: Sql, owner: string, era: Era): Promise<ShownRecords> {
   const groups = await sql.getAllAsync<{ entity: EntityName; records: string }>(
     `SELECT entity, group_concat(coalesce(edited, confirmed)) AS records
-     FROM records WHERE owner = ? GROUP BY entity`,
-    [owner],
+     FROM records INDEXED BY records_by_era WHERE owner = ? AND era = ? GROUP BY entity`,
+    [owner, era],
   );
   return Object.fromEntries(
     groups.map(({ entity, records }) => [entity, JSON.parse(`[${records}]`) as AnyRecord[]]),
@@ -76,11 +86,12 @@ export async function writeRows(
       row.entityId,
       JSON.stringify(row.confirmed),
       JSON.stringify(row.edited),
+      eraOf(record),
     ]);
   }
   await sql.runAsync(
-    `INSERT OR REPLACE INTO records (owner, entity, id, confirmed, edited)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+    `INSERT OR REPLACE INTO records (owner, entity, id, confirmed, edited, era)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
     [owner, JSON.stringify(values)],
   );
   return shown;

@@ -3,17 +3,26 @@ import { readShownRecords } from '@/services/database/recordRows';
 import { storedValue } from '@/services/device/storedValue';
 import { clearReminders } from '../reminders/thunks';
 import type { AppThunk } from '../state';
-import { ownerOf, selectOwner, sessionClosed, sessionOpened, type Session } from './slice';
+import {
+  ownerOf,
+  pastLoaded,
+  selectOwner,
+  sessionClosed,
+  sessionOpened,
+  type Session,
+} from './slice';
 
 const storedSession = storedValue<Session>('session');
 
 function openSession(session: Session): AppThunk {
-  return async (dispatch, _, { database }) => {
+  return async (dispatch, getState, { database }) => {
     const owner = ownerOf(session);
     // On every opening, so that an upgrade cut off after sign-in finishes at the next launch.
     if (session !== 'trial') await database.write((sql) => adoptTrial(sql, owner));
-    const records = await database.read((sql) => readShownRecords(sql, owner));
+    const records = await database.read((sql) => readShownRecords(sql, owner, 'current'));
     dispatch(sessionOpened({ session, records }));
+    const past = await database.read((sql) => readShownRecords(sql, owner, 'past'));
+    if (selectOwner(getState()) === owner) dispatch(pastLoaded(past));
   };
 }
 

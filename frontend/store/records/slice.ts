@@ -6,7 +6,7 @@ import {
   type RecordOf,
 } from '@foredue/core/records/entities';
 import type { AnyRecord, ShownRecords } from '@/services/database/recordRows';
-import { sessionClosed, sessionOpened } from '../account/slice';
+import { pastLoaded, sessionClosed, sessionOpened } from '../account/slice';
 
 /** Every record of the open session by id, deleted ones too. It mirrors what SQLite has stored. */
 export type RecordsState = { [E in EntityName]: ReadonlyMap<string, RecordOf<E>> };
@@ -30,7 +30,8 @@ export function recordsReducer(
   state: RecordsState = NO_RECORDS,
   action: UnknownAction,
 ): RecordsState {
-  if (recordsStored.match(action)) return withRecords(state, action.payload);
+  if (recordsStored.match(action) || pastLoaded.match(action))
+    return withRecords(state, action.payload);
   if (sessionOpened.match(action)) return withRecords(NO_RECORDS, action.payload.records);
   return sessionClosed.match(action) ? NO_RECORDS : state;
 }
