@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { deleteExpired, deleteUnusedSince } from '../db/queries/housekeeping';
 import type { Feature } from '../feature';
 
-/** How long a device can be away and still have its resent changes, and its token, recognised. */
+/** How long a device can be away and still be told that its account was deleted. */
 const MEMORY = 400 * DAY;
 
 export function housekeeping({ db, now }: Context): Feature {

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { deletionMarkers, identities, sessions, signInLinks, users } from '../schema/accounts';
-import { appliedChanges, records } from '../schema/records';
+import { records } from '../schema/records';
 
 export type UserRow = typeof users.$inferSelect;
 export type Identity = Omit<typeof identities.$inferSelect, 'userId'>;
@@ -79,6 +79,5 @@ export async function eraseAccount(tx: Queryable, userId: string, now: Date): Pr
     select subject from ${identities} where user_id = ${userId}
     union select email from ${users} where id = ${userId})`);
   await tx.delete(records).where(eq(records.userId, userId));
-  await tx.delete(appliedChanges).where(eq(appliedChanges.userId, userId));
   await tx.delete(users).where(eq(users.id, userId));
 }

@@ -2,7 +2,6 @@ import { lt } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { sessions, signInLinks } from '../schema/accounts';
 import { rateLimits } from '../schema/rateLimits';
-import { appliedChanges } from '../schema/records';
 
 export async function deleteExpired(db: Queryable, now: Date): Promise<void> {
   await db.delete(signInLinks).where(lt(signInLinks.expiresAt, now));
@@ -11,5 +10,4 @@ export async function deleteExpired(db: Queryable, now: Date): Promise<void> {
 
 export async function deleteUnusedSince(db: Queryable, cutOff: Date): Promise<void> {
   await db.delete(sessions).where(lt(sessions.lastUsedAt, cutOff));
-  await db.delete(appliedChanges).where(lt(appliedChanges.appliedAt, cutOff));
 }

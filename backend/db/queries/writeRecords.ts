@@ -1,8 +1,7 @@
-import type { EntityName } from '@foredue/core/records/entities';
-import type { StampedRecord } from '@foredue/core/sync/merge';
 import { columnsOf, rowsFrom } from '../bulkRows';
 import type { Queryable } from '../database';
 import type { Account } from './accounts';
+import type { StoredRecord } from './readStored';
 
 /** Queued with `{userId}`, under the job key `submissionsChanged:<userId>`. */
 export const SUBMISSIONS_CHANGED_TASK = 'submissionsChanged';
@@ -10,9 +9,8 @@ export const SUBMISSIONS_CHANGED_TASK = 'submissionsChanged';
 export interface Write {
   /** The account as it was when the records were read. */
   account: Account;
-  records: (StampedRecord & { entity: EntityName })[];
+  records: StoredRecord[];
   createdCount: number;
-  changeIds: string[];
 }
 
 // Skipping locked accounts means that one account never holds up the others, or deadlocks.
@@ -28,18 +26,14 @@ const WRITE_RECORDS = `
       and users.id = head.id and users.revision = head.revision
     returning batch, users.id as user_id, submissions_watched and has_submissions as notifies
   ), stored as (
-    insert into records (user_id, id, entity, revision, deleted, record, stamps)
-    select user_id, id, entity, revision, deleted, record, stamps
-    from ${rowsFrom(7, ['int', 'uuid', 'text', 'bigint', 'boolean', 'json', 'json'])}
-      as merged (batch, id, entity, revision, deleted, record, stamps)
+    insert into records (user_id, id, entity, revision, deleted, record, stamps, change_ids)
+    select user_id, id, entity, revision, deleted, record, stamps, change_ids
+    from ${rowsFrom(7, ['int', 'uuid', 'text', 'bigint', 'boolean', 'json', 'json', 'json'])}
+      as merged (batch, id, entity, revision, deleted, record, stamps, change_ids)
     join advanced using (batch)
     on conflict (user_id, id, entity) do update set
-      (revision, deleted, record, stamps) =
-      (excluded.revision, excluded.deleted, excluded.record, excluded.stamps)
-  ), remembered as (
-    insert into applied_changes (user_id, change_id)
-    select user_id, id from ${rowsFrom(14, ['int', 'text'])} as applied (batch, id)
-    join advanced using (batch)
+      (revision, deleted, record, stamps, change_ids) =
+      (excluded.revision, excluded.deleted, excluded.record, excluded.stamps, excluded.change_ids)
   )
   select batch, case when notifies then (graphile_worker.add_job(
     '${SUBMISSIONS_CHANGED_TASK}', json_build_object('userId', user_id),
@@ -56,7 +50,7 @@ export async function writeRecords(db: Queryable, writes: readonly Write[]): Pro
     return [batch, account.id, account.revision, records.length, createdCount, hasSubmissions];
   });
   const merged = writes.flatMap(({ account, records }, batch) =>
-    records.map(({ entity, record, stamps }, index) => [
+    records.map(({ entity, record, stamps, changeIds }, index) => [
       batch,
       record.id,
       entity,
@@ -64,16 +58,14 @@ export async function writeRecords(db: Queryable, writes: readonly Write[]): Pro
       record.deleted,
       JSON.stringify(record),
       JSON.stringify(stamps),
+      JSON.stringify(changeIds),
     ]),
-  );
-  const applied = writes.flatMap(({ changeIds }, batch) =>
-    changeIds.map((id) => [batch, encodeURI(id)]),
   );
 
   const { rows } = await db.$client.query<{ batch: number }>({
     name: 'write_records',
     text: WRITE_RECORDS,
-    values: [...columnsOf(heads, 6), ...columnsOf(merged, 7), ...columnsOf(applied, 2)],
+    values: [...columnsOf(heads, 6), ...columnsOf(merged, 8)],
   });
   return writes.map((_, batch) => rows.some((stored) => stored.batch === batch));
 }

@@ -1,18 +1,8 @@
-import {
-  bigint,
-  boolean,
-  index,
-  json,
-  pgTable,
-  primaryKey,
-  text,
-  timestamp,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type { EntityName, RecordOf } from '@foredue/core/records/entities';
 import type { StampedRecord } from '@foredue/core/sync/merge';
 
-// Neither table has a foreign key, whose check would run for each row of a batch. Rows are only
+// There is no foreign key, whose check would run for each row of a batch. Rows are only
 // written under their user's row lock, and deleting an account deletes them by name.
 
 export const records = pgTable(
@@ -25,20 +15,11 @@ export const records = pgTable(
     deleted: boolean().notNull(),
     record: json().$type<RecordOf<EntityName>>().notNull(),
     stamps: json().$type<StampedRecord['stamps']>().notNull(),
+    /** The latest changes applied, so that one which is sent again is skipped. */
+    changeIds: json().$type<string[]>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id, table.entity] }),
     index('records_by_revision').on(table.userId, table.revision),
   ],
-);
-
-export const appliedChanges = pgTable(
-  'applied_changes',
-  {
-    userId: uuid().notNull(),
-    appliedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
-    /** Percent-encoded, so that it holds no line break. */
-    changeId: text().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.userId, table.changeId] })],
 );

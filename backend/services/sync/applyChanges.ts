@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import { inTransaction, type Queryable } from '../../db/database';
 import { lockAccount, type Account } from '../../db/queries/accounts';
-import { readPriors, type Batch } from '../../db/queries/readPriors';
+import { readStored, type Batch } from '../../db/queries/readStored';
 import { writeRecords } from '../../db/queries/writeRecords';
 import { accountDeleted } from '../refusal';
 import { ruleOn, type Outcome } from './ruling';
@@ -24,8 +24,8 @@ export function applyChanges(
     if (!account) throw accountDeleted();
 
     const changes = typeof plan === 'function' ? await plan(tx, account) : plan;
-    const [priors] = await readPriors(tx, [{ userId, changes }]);
-    const ruling = ruleOn(account, changes, priors!, now());
+    const [stored] = await readStored(tx, [{ userId, changes }]);
+    const ruling = ruleOn(account, changes, stored!, now());
     if (ruling.records.length > 0) await writeRecords(tx, [ruling]);
     await alongside?.(tx);
     return ruling.outcomes;

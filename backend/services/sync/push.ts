@@ -1,7 +1,7 @@
 import type { PushResponse } from '@foredue/core/sync/protocol';
 import type { Context } from '../../context';
 import { setTimeZone, type Account } from '../../db/queries/accounts';
-import { readPriors, type Batch } from '../../db/queries/readPriors';
+import { readStored, type Batch } from '../../db/queries/readStored';
 import { writeRecords, type Write } from '../../db/queries/writeRecords';
 import { sharedStatement } from '../../db/sharedStatement';
 import { applyChanges } from './applyChanges';
@@ -22,7 +22,7 @@ function zoneToKeep(current: string, reported = current): string {
 
 export function createPush(context: Context): Push {
   const { db, now } = context;
-  const read = sharedStatement((batches: readonly Batch[]) => readPriors(db, batches));
+  const read = sharedStatement((batches: readonly Batch[]) => readStored(db, batches));
   const write = sharedStatement((writes: readonly Write[]) => writeRecords(db, writes));
 
   /** Takes no lock unless another writer gets in between the read and the write. */

@@ -36,8 +36,8 @@ async function startServer(env?) {
 async function stallMidBatch(device, batch) {
   const blocker = new Client(database.url);
   await blocker.connect();
-  await blocker.query(`begin; insert into records (user_id, id, entity, revision, deleted, record, stamps)
-    values ('${device.user.id}', '${batch[250].entityId}', 'submission', 0, false, '{}', '{}')`);
+  await blocker.query(`begin; insert into records (user_id, id, entity, revision, deleted, record, stamps, change_ids)
+    values ('${device.user.id}', '${batch[250].entityId}', 'submission', 0, false, '{}', '{}', '[]')`);
 
   const reply = device.push(batch).catch(() => 'no reply');
   const [{ pid }] = await eventually(async () => {
