@@ -2,7 +2,7 @@ import type { FocusSession } from '../records/focusSession';
 import type { Submission } from '../records/submission';
 import { HOUR } from '../time/units';
 
-export const MISSED_AFTER_MS = HOUR;
+const MISSED_AFTER_MS = HOUR;
 
 /** The session's state as the student sees it. "Missed" follows from the clock and is never written. */
 export function sessionStatus(session: FocusSession, now: number): FocusSession['state'] {

@@ -24,7 +24,7 @@ export interface Task {
 }
 
 /** Thirteen weeks hold the largest estimate twice over, at the usual daily maximum. */
-export const HORIZON_DAYS = 91;
+const HORIZON_DAYS = 91;
 
 /** Of work due together the shorter goes first, so that an overload leaves less of it unfinished. */
 export function byUrgency(a: Task, b: Task): number {

@@ -4,7 +4,7 @@ import { choice, instant, text, uuid, wholeNumber } from './fields';
 import { withdrawalFields } from './withdrawal';
 
 export const MAX_SESSION_MINUTES = 240;
-export const MAX_PLACE_LENGTH = 60;
+const MAX_PLACE_LENGTH = 60;
 
 export const focusSessionEntity = defineEntity({
   fields: {

@@ -16,7 +16,7 @@ import { withdrawalFields } from './withdrawal';
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SUBJECT_LENGTH = 40;
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_NOTES_LENGTH = 2000;
 
 export const submissionEntity = defineEntity({
   fields: {

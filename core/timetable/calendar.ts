@@ -17,7 +17,7 @@ export function holidayOn({ holidays }: Timetable, date: PlainDate): Holiday | u
   return holidays.find(({ startsOn, endsOn }) => startsOn <= date && date <= endsOn);
 }
 
-export function isInTerm({ config }: Timetable, date: PlainDate): boolean {
+function isInTerm({ config }: Timetable, date: PlainDate): boolean {
   return (config.termStartsOn ?? date) <= date && date <= (config.termEndsOn ?? date);
 }
 

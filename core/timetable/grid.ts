@@ -17,7 +17,7 @@ export function isCellShown(
   return period <= config.periodsPerDay && weekdaysShown(config).includes(weekday);
 }
 
-export function isSameCell(a: Cell, b: Cell): boolean {
+function isSameCell(a: Cell, b: Cell): boolean {
   return a.weekday === b.weekday && a.period === b.period;
 }
 

@@ -11,7 +11,7 @@ import { accountDeleted, Refusal } from '../refusal';
 import { hashToken } from '../tokens';
 
 /** Longer than any school holiday. */
-export const SESSION_IDLE_LIMIT = 180 * DAY;
+const SESSION_IDLE_LIMIT = 180 * DAY;
 
 export function createAuthenticator({ db, now }: Context): (token: string) => Promise<Account> {
   const findSession = sessionFinder(db);

@@ -5,7 +5,7 @@ import type { WallTime } from '@foredue/core/time/wallTime';
 import { wallTimeAt } from '@foredue/core/time/zone';
 import { deviceZone } from './clock';
 
-export const deviceLocale = getLocales()[0].languageTag;
+const deviceLocale = getLocales()[0].languageTag;
 export const uses24HourClock = getCalendars()[0].uses24hourClock ?? undefined;
 
 /** Formats in the device's locale. Answers are remembered, since Intl is slow on phones. */
@@ -25,7 +25,7 @@ const A_SUNDAY = '2023-01-01';
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export const formatDate = dateFormat(SHORT_DATE);
-export const formatDateWithYear = dateFormat({ ...SHORT_DATE, year: 'numeric' });
+const formatDateWithYear = dateFormat({ ...SHORT_DATE, year: 'numeric' });
 export const formatLongDate = dateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 export const formatDayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
 
