@@ -37,12 +37,12 @@ export default {
     testMatch: ['**/*.test.ts?(x)'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts'],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/phone/stylesheet.ts',
       '^@/(.*)$': '<rootDir>/frontend/$1',
       // React Native's resolver for jest ignores a package's `exports`.
       '^chrono-node/en$': createRequire(import.meta.url).resolve('chrono-node/en'),
     },
     transform: {
+      '\\.css$': ['<rootDir>/test/phone/stylesheetTransformer.cjs', { platform }],
       'node_modules/.+\\.[jt]sx?$': asMetroWould({ platform }),
       '\\.[jt]sx?$': asMetroWould({ platform, supportsReactCompiler: true }),
     },

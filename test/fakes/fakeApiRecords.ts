@@ -7,7 +7,6 @@ import { MAX_CHANGES_PER_PUSH } from '@foredue/core/sync/protocol';
 export function createFakeRecords(now, pageSize) {
   // Kept in the order in which they were last written.
   const rows = new Map();
-  const applied = new Set();
   let revision = 0;
 
   return {
@@ -19,13 +18,8 @@ export function createFakeRecords(now, pageSize) {
         throw invalidRequest('changes', `must hold at most ${MAX_CHANGES_PER_PUSH} changes`);
       }
       const { changes, unreadable } = readChanges(inputs);
-      const priors = changes.map(({ id, entity, entityId }) => ({
-        stored: rows.get(entity + entityId),
-        isApplied: applied.has(id),
-      }));
-      const ruling = ruleOn({ recordCount: rows.size }, changes, new Map(priors.entries()), now());
+      const ruling = ruleOn({ recordCount: rows.size }, changes, [...rows.values()], now());
 
-      for (const id of ruling.changeIds) applied.add(id);
       for (const row of ruling.records) {
         const key = row.entity + row.record.id;
         rows.delete(key);

@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 import Localization from 'expo-localization';
 import { BackHandler } from 'react-native';
 import { HOUR } from '@foredue/core/time/units';
+import { FONTS, PALETTES } from '@/theme/tokens';
 import {
   addSubmission,
   launchApp,
@@ -28,7 +29,12 @@ test('a date and time from the system’s pickers give the badge, and survive a 
   await pick('Due date', '2027-01-14T12:00');
   await pick('Due time', '2027-01-11T14:30');
   await tap('Save');
-  await screen.findByText('3 days');
+  const badge = await screen.findByText('3 days');
+  expect(badge).toHaveStyle({
+    color: PALETTES.dark.navy,
+    fontFamily: FONTS.semibold,
+    fontSize: 12,
+  });
 
   app.close();
   await launchApp(app.services);
