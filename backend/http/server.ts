@@ -8,7 +8,7 @@ import {
 } from 'fastify';
 import { MINUTE } from '@foredue/core/time/units';
 import type { Context } from '../context';
-import type { Feature } from '../feature';
+import type { Feature } from '../features/feature';
 import { asApi } from './api';
 import { notFound, sendError } from './errors';
 import { serveOpenApi } from './openApi';

@@ -3,7 +3,7 @@ import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'gr
 import { SECOND } from '@foredue/core/time/units';
 import type { Context } from '../context';
 import { openPool } from '../db/database';
-import type { Feature } from '../feature';
+import type { Feature } from '../features/feature';
 
 function runnerOptions({ log }: Context, features: Feature[]): RunnerOptions {
   return {

@@ -1,10 +1,10 @@
 import { array, object, string } from 'yup';
+import { consentBody } from '@foredue/core/api/auth';
 import { flag, text } from '@foredue/core/records/fields';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { NO_CONTENT } from '../http/openApi';
 import { choose, connect, disconnect, taskLists } from '../services/googleTasks/connection';
-import { consentBody } from './providerSignIn';
 
 const choices = object({ taskListId: text('Task list', 200), pushEnabled: flag('Push') });
 const taskList = object({ id: string().required(), title: string().defined() });

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { CONSENT_RETURN } from '@foredue/core/api/auth';
+import { CONSENT_RETURN, consentBody } from '@foredue/core/api/auth';
 import { text } from '@foredue/core/records/fields';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
@@ -12,24 +12,19 @@ import {
 import { invalidRequest } from '../services/refusal';
 import { SIGNED_IN, signInRoute } from './signInRoute';
 
-const code = text('Code', 2000);
-
-export const consentBody = object({
-  code: code.required(),
-  codeVerifier: text('Code verifier', 128).required(),
-});
-
 const googleBody = consentBody
   .partial()
   .shape({ nonce: text('Nonce', 500), idToken: text('ID token', 8000) });
 
-const callbackQuery = object({
-  code,
-  state: text('State', 500)
-    .required()
-    .matches(/^(app|web)\./, 'must begin with app. or web.'),
-  error: text('Error', 200),
-});
+const callbackQuery = consentBody
+  .pick(['code'])
+  .partial()
+  .shape({
+    state: text('State', 500)
+      .required()
+      .matches(/^(app|web)\./, 'must begin with app. or web.'),
+    error: text('Error', 200),
+  });
 
 const provider = object({
   clientId: string().required(),

@@ -1,4 +1,5 @@
-import { string } from 'yup';
+import { object, string, type InferType } from 'yup';
+import { text } from '../records/fields';
 import type { Instant } from '../time/instant';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -41,3 +42,16 @@ export type Providers = Record<
 
 /** Where `/auth/callback` forwards consent. The `state` begins with the key and a dot. */
 export const CONSENT_RETURN = { app: 'foredue://consent', web: '/consent' } as const;
+
+export const PROVIDER_LABELS: Record<ProviderName, string> = {
+  google: 'Google',
+  twitter: 'Twitter',
+};
+
+/** What the app holds once the student has agreed. The backend, which has the secret, exchanges it. */
+export const consentBody = object({
+  code: text('Code', 2000).required(),
+  codeVerifier: text('Code verifier', 128).required(),
+});
+
+export type Consent = InferType<typeof consentBody>;

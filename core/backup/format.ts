@@ -13,9 +13,6 @@ export interface Backup {
   records: { [E in EntityName]?: RecordOf<E>[] };
 }
 
-/** All that a device holds by id, deleted records included. */
-export type HeldRecords = { [E in EntityName]: ReadonlyMap<string, RecordOf<E>> };
-
 /** The fields that are the student's to set, and so a restore's. */
 export function ownFields(entity: EntityName): string[] {
   const { fields, serverOnly = [] } = entities[entity];

@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import { stopTimer } from '../focus/timer';
-import type { EntityName, RecordOf } from '../records/entities';
+import type { EntityName, HeldRecords, RecordOf } from '../records/entities';
 import type { SyncedRecord } from '../records/entity';
 import type { Edit } from '../sync/edit';
 import { isUnset } from '../sync/isUnset';
 import { toInstant } from '../time/instant';
-import { BACKED_UP_ENTITIES, ownFields, type Backup, type HeldRecords } from './format';
+import { BACKED_UP_ENTITIES, ownFields, type Backup } from './format';
 
 type Values = SyncedRecord & Record<string, unknown>;
 

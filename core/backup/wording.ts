@@ -1,7 +1,7 @@
-import type { EntityName } from '../records/entities';
+import type { EntityName, HeldRecords } from '../records/entities';
 import type { Edit } from '../sync/edit';
 import { plural } from '../text/plural';
-import { BACKED_UP_ENTITIES, type HeldRecords } from './format';
+import { BACKED_UP_ENTITIES } from './format';
 
 type Noun = readonly [one: string, many?: string];
 

@@ -1,7 +1,7 @@
-import type { EntityName, RecordOf } from '../records/entities';
+import type { EntityName, HeldRecords, RecordOf } from '../records/entities';
 import { toInstant } from '../time/instant';
 import { todayOf, type Clock } from '../time/zone';
-import { BACKED_UP_ENTITIES, BACKUP_APP, BACKUP_FORMAT, type HeldRecords } from './format';
+import { BACKED_UP_ENTITIES, BACKUP_APP, BACKUP_FORMAT } from './format';
 
 /** A deleted import or occurrence is kept, or its course or repeat would make it again. */
 function isWorthKeeping(record: RecordOf<EntityName>): boolean {

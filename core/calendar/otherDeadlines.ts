@@ -2,7 +2,7 @@ import type { FoundWork } from '../imports/reading';
 import { shorten } from '../imports/shorten';
 import { subjectKey } from '../subjects/subjectKey';
 import type { CalendarEvent } from './events';
-import { readSummary, type Milestone } from './wording';
+import { readSummary, type Milestone } from './milestones';
 
 const MAX_KEY_LENGTH = 400;
 const GRADED_ITEM = /GradableItem-_\d+_\d+/;

@@ -15,6 +15,10 @@ export function isUnderway({ state }: FocusSession): boolean {
   return state === 'running' || state === 'paused';
 }
 
+export function isRunningOn(deviceId: string, { state, runDeviceId }: FocusSession): boolean {
+  return state === 'running' && runDeviceId === deviceId;
+}
+
 /** When the session began or, if it has not, when it is planned to. */
 export function startOf(session: FocusSession): number {
   return Date.parse(session.startedAt ?? session.startAt);

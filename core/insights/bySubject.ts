@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import { subjectKey } from '../subjects/subjectKey';
 
 interface SubjectGroup<Item> {
@@ -9,12 +10,9 @@ interface SubjectGroup<Item> {
 export function groupBySubject<Item extends { subject: string | null }>(
   items: readonly Item[],
 ): SubjectGroup<Item>[] {
-  const groups = new Map<string, SubjectGroup<Item>>();
-  for (const item of items) {
-    const key = subjectKey(item.subject ?? '');
-    const group = groups.get(key) ?? { subject: key === '' ? null : item.subject, items: [] };
-    group.items.push(item);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+  const groups = groupBy(items, ({ subject }) => subjectKey(subject ?? ''));
+  return [...groups].map(([key, own]) => ({
+    subject: key === '' ? null : own[0]!.subject,
+    items: own,
+  }));
 }

@@ -1,4 +1,4 @@
-import { focusedMinutes } from '../focus/timer';
+import { focusedBySubmission } from '../focus/focusedBySubmission';
 import type { FocusSession } from '../records/focusSession';
 import type { Submission } from '../records/submission';
 import { deadlineOf } from '../submissions/deadline';
@@ -44,17 +44,12 @@ export function checkEstimates(
   sessions: readonly FocusSession[],
   now: number,
 ): EstimateCheck[] {
-  const checks = new Map<string | null, EstimateCheck>();
-  for (const { id, subject, estimateMinutes } of finished) {
-    if (estimateMinutes !== null)
-      checks.set(id, { subject, estimated: estimateMinutes, actual: 0 });
-  }
-  for (const session of sessions) {
-    const check = checks.get(session.submissionId);
-    if (check) check.actual += focusedMinutes(session, now);
-  }
-
-  return groupBySubject([...checks.values()].filter(({ actual }) => actual > 0))
+  const focused = focusedBySubmission(sessions, now);
+  const checks = finished.flatMap(({ id, subject, estimateMinutes: estimated }) => {
+    const actual = focused.get(id);
+    return estimated && actual ? { subject, estimated, actual } : [];
+  });
+  return groupBySubject(checks)
     .map(({ subject, items }) => ({ subject, ...sumOfChecks(items) }))
     .sort((a, b) => b.actual - a.actual);
 }

@@ -2,6 +2,7 @@ import { focusedMinutes, startOf } from '../focus/timer';
 import type { FocusSession } from '../records/focusSession';
 import type { Submission } from '../records/submission';
 import type { PlainDate } from '../time/plainDate';
+import { totalMinutes } from '../time/totalMinutes';
 import { dateAt, type Clock } from '../time/zone';
 import { groupBySubject } from './bySubject';
 import { datesIn, within, type DateRange } from './dateRange';
@@ -38,10 +39,6 @@ export interface FocusedTime {
   subjects: SubjectTotal[];
 }
 
-function totalOf(entries: readonly FocusEntry[]): number {
-  return entries.reduce((total, { minutes }) => total + minutes, 0);
-}
-
 /** `submissions` includes the deleted ones, whose minutes keep their subject. */
 export function focusedTime(
   range: DateRange,
@@ -62,9 +59,12 @@ export function focusedTime(
 
   const dates = datesIn(range);
   const byDay = (some: FocusEntry[]): DayTotal[] =>
-    dates.map((date) => ({ date, minutes: totalOf(some.filter((entry) => entry.date === date)) }));
+    dates.map((date) => ({
+      date,
+      minutes: totalMinutes(some.filter((entry) => entry.date === date)),
+    }));
   const subjects = groupBySubject(entries)
-    .map(({ subject, items }) => ({ subject, minutes: totalOf(items), days: byDay(items) }))
+    .map(({ subject, items }) => ({ subject, minutes: totalMinutes(items), days: byDay(items) }))
     .sort((a, b) => b.minutes - a.minutes);
-  return { minutes: totalOf(entries), entries, days: byDay(entries), subjects };
+  return { minutes: totalMinutes(entries), entries, days: byDay(entries), subjects };
 }

@@ -1,8 +1,8 @@
+import { groupBy } from '../collections/groupBy';
 import { isOnPlan, sessionStatus } from '../focus/sessionStatus';
 import type { FocusSession } from '../records/focusSession';
 import { addDays, type PlainDate } from '../time/plainDate';
 import { dateAt, todayOf, type Clock, type Zone } from '../time/zone';
-import { groupBy } from './groupBy';
 import { WEEK_DAYS } from './studyDays';
 import type { Workload } from './workload';
 

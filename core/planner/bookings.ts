@@ -23,10 +23,6 @@ export interface SessionBooking extends Booking {
   session: FocusSession;
 }
 
-export function totalMinutes(items: readonly { minutes: number }[]): number {
-  return items.reduce((total, { minutes }) => total + minutes, 0);
-}
-
 function bookingOf(session: FocusSession, { now, zone }: Clock): SessionBooking {
   const focused = focusedMinutes(session, now);
   const isPlanned = session.state === 'planned';

@@ -1,8 +1,8 @@
-import { focusedMinutes } from '../focus/timer';
+import { groupBy } from '../collections/groupBy';
+import { memoize } from '../collections/memoize';
+import { focusedBySubmission } from '../focus/focusedBySubmission';
 import type { Submission } from '../records/submission';
 import { subjectKey } from '../subjects/subjectKey';
-import { groupBy } from './groupBy';
-import { memoize } from './memoize';
 import { upToFive } from './sessionLength';
 import type { Workload } from './workload';
 
@@ -28,12 +28,7 @@ export function effortGauge(
   { submissions, sessions }: Pick<Workload, 'submissions' | 'sessions'>,
   now: number,
 ): (submission: Pick<Submission, 'id' | 'subject' | 'estimateMinutes'>) => Effort {
-  const focused = new Map<string, number>();
-  for (const session of sessions) {
-    const id = session.submissionId;
-    const minutes = focusedMinutes(session, now);
-    if (id !== null && minutes > 0) focused.set(id, (focused.get(id) ?? 0) + minutes);
-  }
+  const focused = focusedBySubmission(sessions, now);
 
   const keyOf = memoize(subjectKey);
   const finished: { key: string; minutes: number }[] = [];

@@ -1,8 +1,9 @@
+import { groupBy } from '../collections/groupBy';
 import type { StudyPreferences } from '../records/studyPreferences';
 import type { PlainDate } from '../time/plainDate';
+import { totalMinutes } from '../time/totalMinutes';
 import { MINUTE } from '../time/units';
-import { totalMinutes, type Booking } from './bookings';
-import { groupBy } from './groupBy';
+import type { Booking } from './bookings';
 import type { Situation } from './situation';
 import { subtract, type Span } from './span';
 

@@ -1,7 +1,7 @@
+import { groupBy } from '../collections/groupBy';
 import { withDefaults } from '../records/defaults';
 import type { FocusSession } from '../records/focusSession';
 import { plural } from '../text/plural';
-import { groupBy } from './groupBy';
 
 export type ProposedSession = Pick<
   FocusSession,

@@ -1,4 +1,5 @@
-import { totalMinutes, type SessionBooking } from './bookings';
+import { totalMinutes } from '../time/totalMinutes';
+import type { SessionBooking } from './bookings';
 import type { Situation } from './situation';
 import { overlaps } from './span';
 import { minutesCovered } from './tasks';

@@ -1,8 +1,8 @@
+import { groupBy } from '../collections/groupBy';
 import { MIDNIGHT, type StudyPreferences } from '../records/studyPreferences';
 import { addDays, weekdayOf, type PlainDate } from '../time/plainDate';
 import { timeOf, todayOf, type Clock, type Zone } from '../time/zone';
 import { lessonsBetween, type Lesson } from '../timetable/lessons';
-import { groupBy } from './groupBy';
 import type { Span } from './span';
 import type { Workload } from './workload';
 

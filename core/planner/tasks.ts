@@ -1,3 +1,5 @@
+import { groupBy } from '../collections/groupBy';
+import { memoize } from '../collections/memoize';
 import type { Submission } from '../records/submission';
 import { isSameSubject } from '../subjects/subjectKey';
 import { deadlineOf, hasDueTime, type DueAt } from '../submissions/deadline';
@@ -6,8 +8,6 @@ import { MINUTE } from '../time/units';
 import { todayOf, type Clock } from '../time/zone';
 import type { Booking } from './bookings';
 import { effortGauge } from './effort';
-import { groupBy } from './groupBy';
-import { memoize } from './memoize';
 import type { StudyDay } from './studyDays';
 import { openSubmissions, type Workload } from './workload';
 

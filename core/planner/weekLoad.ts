@@ -1,10 +1,11 @@
+import { groupBy } from '../collections/groupBy';
 import type { Submission } from '../records/submission';
 import { dueDateOf } from '../submissions/deadline';
 import { addDays, type PlainDate } from '../time/plainDate';
+import { totalMinutes } from '../time/totalMinutes';
 import { todayOf, type Clock } from '../time/zone';
-import { bookingsOf, totalMinutes, type Booking } from './bookings';
+import { bookingsOf, type Booking } from './bookings';
 import { freeTimeIn } from './freeTime';
-import { groupBy } from './groupBy';
 import { packEarly } from './packEarly';
 import { studyDays, WEEK_DAYS } from './studyDays';
 import type { Task } from './tasks';

@@ -1,7 +1,7 @@
 import type { FocusSession } from '../records/focusSession';
 import type { StudyPreferences } from '../records/studyPreferences';
 import type { Submission } from '../records/submission';
-import type { Timetable } from '../timetable/calendar';
+import type { Timetable } from '../timetable/timetable';
 
 /** The records that the planner reads. */
 export interface Workload {

@@ -34,6 +34,11 @@ export type RecordOf<E extends EntityName> = {
   [Name in EntityName]: RecordFrom<(typeof definitions)[Name]>;
 }[E];
 
+export type AnyRecord = RecordOf<EntityName>;
+
+/** All that a device holds by id, deleted records included. */
+export type HeldRecords = { [E in EntityName]: ReadonlyMap<string, RecordOf<E>> };
+
 /** The fields that an edit can set. */
 export type Patch<E extends EntityName> = {
   [Name in EntityName]: Partial<

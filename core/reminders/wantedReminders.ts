@@ -1,5 +1,5 @@
 import { isOnPlan } from '../focus/sessionStatus';
-import { currentSession, endOfRun, type StudyBreak } from '../focus/timer';
+import { currentSession, endOfRun, isRunningOn, type StudyBreak } from '../focus/timer';
 import type { FocusSession } from '../records/focusSession';
 import { derivedId } from '../records/ids';
 import type { Submission } from '../records/submission';
@@ -88,8 +88,7 @@ function breakNotice({ studyBreak }: ReminderSources): Draft[] {
 function timerNotice(sources: ReminderSources): Draft[] {
   if (!sources.settings.timerEnd) return [];
   const session = currentSession(sources.sessions);
-  const isRunningHere = session?.state === 'running' && session.runDeviceId === sources.deviceId;
-  if (!isRunningHere) return breakNotice(sources);
+  if (!session || !isRunningOn(sources.deviceId, session)) return breakNotice(sources);
   const body = joinFacts(
     `${formatMinutes(session.plannedMinutes)} focused`,
     titleOf(session, sources),

@@ -10,7 +10,7 @@ import type { Edit } from '../sync/edit';
 import { TIME_ZERO } from '../time/instant';
 import { addDays, type PlainDate } from '../time/plainDate';
 import { todayOf, type Clock, type Zone } from '../time/zone';
-import type { Timetable } from '../timetable/calendar';
+import type { Timetable } from '../timetable/timetable';
 import { turnsBetween, type Turn } from './turns';
 
 export interface RepeatRecords {

@@ -2,9 +2,9 @@ import type { Repeat } from '../records/repeat';
 import type { Submission } from '../records/submission';
 import { addDays, daysBetween, type PlainDate } from '../time/plainDate';
 import type { Zone } from '../time/zone';
-import type { Timetable } from '../timetable/calendar';
 import { lessonsBetween } from '../timetable/lessons';
 import { timesOf } from '../timetable/periods';
+import type { Timetable } from '../timetable/timetable';
 
 /** A day on which a repeat falls due. Its time is the wall clock's, so every zone agrees on it. */
 export type Turn = NonNullable<Submission['turn']>;

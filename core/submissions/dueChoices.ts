@@ -1,8 +1,8 @@
 import { addDays, type PlainDate } from '../time/plainDate';
 import type { WallTime } from '../time/wallTime';
 import { wallTimeAt, type Clock } from '../time/zone';
-import type { Timetable } from '../timetable/calendar';
 import { nextLesson } from '../timetable/lessons';
+import type { Timetable } from '../timetable/timetable';
 
 export function usualDueDates(today: PlainDate): { label: string; dueDate: PlainDate }[] {
   return [

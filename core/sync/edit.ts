@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { withDefaults } from '../records/defaults';
-import type { EntityName, Patch, RecordOf } from '../records/entities';
+import type { AnyRecord, EntityName, Patch } from '../records/entities';
 import { toInstant, type Instant } from '../time/instant';
 import { groupOf } from './merge';
 import type { Change } from './protocol';
@@ -19,7 +19,6 @@ export type Edit<E extends EntityName = EntityName> = {
   };
 }[E];
 
-type AnyRecord = RecordOf<EntityName>;
 type Values = Record<string, unknown>;
 
 export function deletion(entity: EntityName, id: string): Edit {

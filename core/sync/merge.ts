@@ -1,9 +1,7 @@
 import { missingFields, withDefaults } from '../records/defaults';
-import { entities, type EntityName, type RecordOf } from '../records/entities';
+import { entities, type AnyRecord, type EntityName } from '../records/entities';
 import { toInstant } from '../time/instant';
 import type { Change } from './protocol';
-
-type AnyRecord = RecordOf<EntityName>;
 
 /** A record as the server keeps it, with the time at which each field was last set. */
 export interface StampedRecord {

@@ -7,8 +7,8 @@ import { formRule } from '../records/formRule';
 import { isSameSubject } from '../subjects/subjectKey';
 import { deletion, type Edit } from '../sync/edit';
 import { nullIfBlank } from '../text/blank';
-import type { Timetable } from './calendar';
 import { occupantOf, twinsOf } from './grid';
+import type { Timetable } from './timetable';
 
 /** A class as its form holds it. */
 export type ClassDraft = Omit<FieldsOf<typeof classSlotEntity>, 'archived'>;

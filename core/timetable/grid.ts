@@ -2,7 +2,7 @@ import type { ClassSlot } from '../records/classSlot';
 import type { TimetableConfig } from '../records/timetableConfig';
 import { isSameSubject } from '../subjects/subjectKey';
 import type { Weekday } from '../time/plainDate';
-import type { Timetable, Week } from './calendar';
+import type { Timetable, Week } from './timetable';
 
 export type Cell = Pick<ClassSlot, 'weekday' | 'period'>;
 

@@ -2,9 +2,9 @@ import type { ClassSlot } from '../records/classSlot';
 import { isSameSubject } from '../subjects/subjectKey';
 import { addDays, weekdayOf, type PlainDate } from '../time/plainDate';
 import { timeOf, todayOf, type Clock, type Zone } from '../time/zone';
-import { isSchoolDay, weekOn, type Timetable } from './calendar';
 import { classesIn } from './grid';
 import { timesOf } from './periods';
+import { isSchoolDay, weekOn, type Timetable } from './timetable';
 
 /** One meeting of a class. */
 export interface Lesson {

@@ -7,7 +7,7 @@ import {
   type TimetableConfig,
 } from '../records/timetableConfig';
 import type { Edit } from '../sync/edit';
-import type { Timetable } from './calendar';
+import type { Timetable } from './timetable';
 
 export type Term = Pick<
   TimetableConfig,

@@ -5,9 +5,9 @@ import { dueDateOf } from '../submissions/deadline';
 import { addDays, mondayOf, weekdayOf, type PlainDate, type Weekday } from '../time/plainDate';
 import { DAY } from '../time/units';
 import type { Zone } from '../time/zone';
-import { holidayOn, isSchoolDay, weekOn, type Timetable, type Week } from './calendar';
 import { classesIn, weekdaysShown, type Cell } from './grid';
 import { periodsShown } from './periods';
+import { holidayOn, isSchoolDay, weekOn, type Timetable, type Week } from './timetable';
 
 export interface GridCell extends Cell {
   slot?: ClassSlot;

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { create } from 'axios';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -8,6 +7,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { GOOGLE_TASKS_SCOPE } from '@foredue/core/api/googleTasks';
 import { writeBackup } from '@foredue/core/backup/writeBackup';
+import { storedValue } from '@/services/device/storedValue';
 import { pickTextFile } from '@/services/files/pickTextFile';
 import { createFakeApi } from '../fakes/fakeApi';
 import { SAVED, term } from '../fixtures/backedUpTerm';
@@ -31,7 +31,7 @@ function willPick(text) {
 async function openSignedIn(row, routes) {
   const api = createFakeApi();
   Object.assign(api.routes, routes);
-  await AsyncStorage.setItem('foredue.session', JSON.stringify(api.signIn('maya@school.example')));
+  await storedValue('session').write(api.signIn('maya@school.example'));
   await launchApp(phoneServices({ http: create({ adapter: api.adapter }) }));
   await tap('Settings', 'tab');
   await tap(row);

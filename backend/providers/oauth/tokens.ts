@@ -1,15 +1,9 @@
 import axios, { isAxiosError } from 'axios';
 import { object, string } from 'yup';
-import type { ProviderName } from '@foredue/core/api/auth';
+import type { Consent, ProviderName } from '@foredue/core/api/auth';
 import type { Context } from '../../context';
 import type { Settings } from '../../settings';
 import { clientFor, GrantRefused, PROVIDER_TIMEOUT, providerFailed } from './provider';
-
-/** What the app holds once the student has agreed. */
-export interface Consent {
-  code: string;
-  codeVerifier: string;
-}
 
 interface Tokens {
   accessToken: string;

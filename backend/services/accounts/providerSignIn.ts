@@ -1,7 +1,7 @@
-import type { ProviderName, Providers, SignedIn } from '@foredue/core/api/auth';
+import type { Consent, ProviderName, Providers, SignedIn } from '@foredue/core/api/auth';
 import type { Context } from '../../context';
 import { verifyGoogleIdToken } from '../../providers/oauth/googleIdToken';
-import { exchangeCode, redirectUriOf, type Consent } from '../../providers/oauth/tokens';
+import { exchangeCode, redirectUriOf } from '../../providers/oauth/tokens';
 import { fetchTwitterId } from '../../providers/oauth/twitterUser';
 import { signIn } from './accounts';
 

@@ -1,3 +1,4 @@
+import type { Consent } from '@foredue/core/api/auth';
 import {
   GOOGLE_TASKS_SCOPE,
   type GoogleTasksChoices,
@@ -15,7 +16,7 @@ import {
 import { forgetTasksOutside } from '../../db/queries/pushedTasks';
 import { tasksAccount } from '../../providers/googleTasks/client';
 import { GoogleTasksFailure, nullIf } from '../../providers/googleTasks/failure';
-import { exchangeCode, type Consent } from '../../providers/oauth/tokens';
+import { exchangeCode } from '../../providers/oauth/tokens';
 import { limitRate } from '../rateLimit';
 import { Refusal } from '../refusal';
 import { EXPLANATIONS, noteLostConsent, openTasks } from './access';

@@ -13,6 +13,7 @@ import { findPushedTasks, type PushedTask } from '../../db/queries/pushedTasks';
 import { readRecords } from '../../db/queries/readRecords';
 import { GoogleTasksFailure } from '../../providers/googleTasks/failure';
 import { applyChanges } from '../sync/applyChanges';
+import { asChange } from '../sync/asChange';
 import { openTasks } from './access';
 import { needsCall, TaskWriter, type Pair } from './taskWriter';
 
@@ -56,8 +57,13 @@ async function publishTaskIds(
   const changes = submissions.flatMap((submission): Change[] => {
     const googleTaskId = tasks.get(submission.id)?.taskId ?? null;
     if (googleTaskId === submission.googleTaskId) return [];
-    const payload = { googleTaskId, updatedAt: TIME_ZERO };
-    return [{ entity: 'submission', entityId: submission.id, op: 'upsert', payload }];
+    const fields = { googleTaskId };
+    return [
+      asChange(
+        { entity: 'submission', id: submission.id, fields, stamp: TIME_ZERO },
+        context.now(),
+      ),
+    ];
   });
   if (changes.length > 0) await applyChanges(context, userId, changes);
 }

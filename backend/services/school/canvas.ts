@@ -9,7 +9,8 @@ import { createCanvasClient, type CanvasClient } from '../../providers/canvas/cl
 import { createSchoolFetcher } from '../../providers/school/fetcher';
 import { SchoolError } from '../../providers/school/schoolError';
 import { applyChanges } from '../sync/applyChanges';
-import { asChange, storeReading } from './storeReading';
+import { asChange } from '../sync/asChange';
+import { storeReading } from './storeReading';
 
 function canvasOf({ settings }: Context): CanvasClient {
   return createCanvasClient(createSchoolFetcher(settings.trustedSchoolHosts));

@@ -20,7 +20,8 @@ import { createSchoolFetcher } from '../../providers/school/fetcher';
 import { SchoolError } from '../../providers/school/schoolError';
 import { Refusal } from '../refusal';
 import { applyChanges } from '../sync/applyChanges';
-import { asChange, clockOf, storeReading } from './storeReading';
+import { asChange } from '../sync/asChange';
+import { clockOf, storeReading } from './storeReading';
 
 const MAX_FEEDS = 10;
 

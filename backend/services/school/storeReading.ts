@@ -4,7 +4,7 @@ import { resultOf, type ImportResult } from '@foredue/core/imports/result';
 import { CANVAS_LINK_ID } from '@foredue/core/records/canvasLink';
 import type { LinkStatus } from '@foredue/core/records/linkStatus';
 import type { Edit } from '@foredue/core/sync/edit';
-import { MAX_RECORDS_PER_ACCOUNT, type Change } from '@foredue/core/sync/protocol';
+import { MAX_RECORDS_PER_ACCOUNT } from '@foredue/core/sync/protocol';
 import { toInstant } from '@foredue/core/time/instant';
 import { namedZone, type Clock } from '@foredue/core/time/zone';
 import type { Context } from '../../context';
@@ -14,14 +14,10 @@ import { readImportedSubmissions } from '../../db/queries/importedSubmissions';
 import { readRecord, readRecords } from '../../db/queries/readRecords';
 import { SchoolError } from '../../providers/school/schoolError';
 import { applyChanges } from '../sync/applyChanges';
+import { asChange } from '../sync/asChange';
 
 export function clockOf({ now }: Context, { timeZone }: Account): Clock {
   return { now: now(), zone: namedZone(timeZone) };
-}
-
-export function asChange({ entity, id, fields, stamp }: Edit, now: number): Change {
-  const payload = { ...fields, updatedAt: stamp ?? toInstant(now) };
-  return { entity, entityId: id, op: 'upsert', payload };
 }
 
 async function readKnown(tx: Queryable, userId: string): Promise<KnownRecords> {

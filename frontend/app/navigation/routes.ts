@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Week } from '@foredue/core/timetable/calendar';
+import type { Week } from '@foredue/core/timetable/timetable';
 
 export type TabRoutes = Record<'Home' | 'Plan' | 'Timetable' | 'Settings', undefined>;
 

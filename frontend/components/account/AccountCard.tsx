@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { User } from '@foredue/core/api/auth';
+import { PROVIDER_LABELS } from '@foredue/core/api/auth';
 import { selectSignedIn } from '@/store/account/slice';
 import { useAppSelector } from '@/store/hooks';
 import { LinkRow, Row } from '../ui/Row';
@@ -8,11 +8,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { SyncProblems, SyncRow } from './SyncStatus';
 
-const METHODS: Record<User['authMethod'], string> = {
-  email: 'e-mail',
-  google: 'Google',
-  twitter: 'Twitter',
-};
+const METHODS = { ...PROVIDER_LABELS, email: 'e-mail' };
 
 export function AccountCard(): ReactNode {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Fetching } from '@/components/account/Fetching';
+import { Fetching } from '@/components/feedback/Fetching';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

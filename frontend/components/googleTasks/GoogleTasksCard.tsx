@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { LinkActions, LinkCard } from '@/components/integrations/LinkCard';
 import { LinkStatusLine } from '@/components/integrations/LinkStatusLine';
 import { Button } from '@/components/ui/Button';
+import { CardActions, IconCard } from '@/components/ui/IconCard';
 import { useGoogleTasks } from '@/hooks/googleTasks/useGoogleTasks';
 import { PushChoices } from './PushChoices';
 
@@ -10,14 +10,14 @@ export function GoogleTasksCard(): ReactNode {
   const isConnected = link !== undefined && !link.needsConsent;
   const isFirstPush = link?.pushEnabled && !link.lastResult && !link.lastError;
   return (
-    <LinkCard
+    <IconCard
       icon="logo-google"
       title="Google Tasks"
       detail="See your submissions in Google Calendar"
     >
       {isConnected && <PushChoices link={link} choose={choose} />}
       <LinkStatusLine status={link} busy={choose.isBusy ? 'Saving…' : isFirstPush && 'Sending…'} />
-      <LinkActions>
+      <CardActions>
         {!isConnected && (
           <Button
             compact
@@ -36,7 +36,7 @@ export function GoogleTasksCard(): ReactNode {
             onPress={disconnect.run}
           />
         )}
-      </LinkActions>
-    </LinkCard>
+      </CardActions>
+    </IconCard>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TaskList } from '@foredue/core/api/googleTasks';
-import { Fetching } from '@/components/account/Fetching';
+import { Fetching } from '@/components/feedback/Fetching';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFetched } from '@/hooks/account/useFetched';
+import { useFetched } from '@/hooks/api/useFetched';
 
 interface Props {
   chosenId: string | null;

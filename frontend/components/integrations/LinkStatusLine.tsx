@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { LinkStatus } from '@foredue/core/records/linkStatus';
+import { joinFacts } from '@foredue/core/text/facts';
 import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
 import { formatWhen } from '@/services/device/dateFormats';
@@ -15,8 +16,8 @@ interface Props {
 export function LinkStatusLine({ status, busy }: Props): ReactNode {
   const today = useAppSelector(selectToday);
   const { lastSyncAt, lastResult, lastError } = status ?? {};
-  const lastSync = [lastSyncAt && `Last sync: ${formatWhen(lastSyncAt, today)}`, lastResult];
-  const line = busy || lastSync.filter(Boolean).join(' · ');
+  const lastSync = lastSyncAt && `Last sync: ${formatWhen(lastSyncAt, today)}`;
+  const line = busy || joinFacts(lastSync, lastResult);
   return (
     <>
       {line !== '' && (

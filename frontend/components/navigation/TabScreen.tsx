@@ -5,7 +5,7 @@ import { TimerBar } from '../timer/TimerBar';
 import { ScreenFrame, type ScreenFrameProps } from '../ui/ScreenFrame';
 import { Text } from '../ui/Text';
 
-interface Props extends Pick<ScreenFrameProps, 'footer' | 'scrolls' | 'fullWidth' | 'children'> {
+interface Props extends Pick<ScreenFrameProps, 'scrolls' | 'fullWidth' | 'children'> {
   title: string;
   subtitle?: string;
   /** Icon buttons at the top right. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { hostOf } from '@foredue/core/imports/schoolAddress';
-import { LinkActions, LinkCard } from '@/components/integrations/LinkCard';
 import { LinkStatusLine } from '@/components/integrations/LinkStatusLine';
 import { Button } from '@/components/ui/Button';
+import { CardActions, IconCard } from '@/components/ui/IconCard';
 import { useCanvasLink } from '@/hooks/school/useCanvasLink';
 import { CanvasFields } from './CanvasFields';
 import { OutcomeHint } from './OutcomeHint';
@@ -19,7 +19,7 @@ export function CanvasCard(): ReactNode {
     }) as const;
 
   return (
-    <LinkCard
+    <IconCard
       icon="school-outline"
       title="Canvas"
       detail={link ? hostOf(link.baseUrl) : 'Assigned work arrives by itself'}
@@ -29,11 +29,11 @@ export function CanvasCard(): ReactNode {
         <CanvasFields link={link} control={canvas.control} onSubmit={canvas.sync} />
       )}
       <OutcomeHint outcome={canvas.outcome} status={link} />
-      <LinkActions>
+      <CardActions>
         <Button label="Sync now" {...buttonFor('sync')} />
         <Button label="Test" kind="secondary" {...buttonFor('test')} />
         {link && <Button label="Disconnect" kind="danger" {...buttonFor('disconnect')} />}
-      </LinkActions>
-    </LinkCard>
+      </CardActions>
+    </IconCard>
   );
 }

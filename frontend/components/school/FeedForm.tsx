@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { feedRequest } from '@foredue/core/api/school';
 import { FormText } from '@/components/forms/FormText';
-import { LinkActions } from '@/components/integrations/LinkCard';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
+import { CardActions } from '@/components/ui/IconCard';
 import { useLinkWork } from '@/hooks/school/useLinkWork';
 import { useAppDispatch } from '@/store/hooks';
 import { visitSchool } from '@/store/school/visitSchool';
@@ -40,7 +40,7 @@ export function FeedForm({ onClose }: { onClose: () => void }): ReactNode {
         Open your school’s calendar and look for Calendar Feed, Export, Subscribe or Share. In
         Moodle, choose “Recent and next 60 days”.
       </Hint>
-      <LinkActions>
+      <CardActions>
         <Button compact label="Add calendar" busy={running === 'add'} onPress={add} />
         <Button
           compact
@@ -49,7 +49,7 @@ export function FeedForm({ onClose }: { onClose: () => void }): ReactNode {
           disabled={running === 'add'}
           onPress={onClose}
         />
-      </LinkActions>
+      </CardActions>
     </>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CalendarFeed } from '@foredue/core/records/calendarFeed';
-import { LinkActions } from '@/components/integrations/LinkCard';
 import { LinkStatusLine } from '@/components/integrations/LinkStatusLine';
 import { Button } from '@/components/ui/Button';
+import { CardActions } from '@/components/ui/IconCard';
 import { Text } from '@/components/ui/Text';
-import { useApi } from '@/hooks/account/useApi';
+import { useApi } from '@/hooks/api/useApi';
 import { useConfirm } from '@/hooks/feedback/useAsk';
 import { useLinkWork } from '@/hooks/school/useLinkWork';
 import { useAppDispatch } from '@/store/hooks';
@@ -32,7 +32,7 @@ export function FeedRow({ feed }: { feed: CalendarFeed }): ReactNode {
       <Text variant="label">{feed.host}</Text>
       <LinkStatusLine status={feed} busy={running === 'read' && 'Reading the calendar…'} />
       <OutcomeHint outcome={outcome} status={feed} />
-      <LinkActions>
+      <CardActions>
         <Button
           compact
           kind="secondary"
@@ -49,7 +49,7 @@ export function FeedRow({ feed }: { feed: CalendarFeed }): ReactNode {
           busy={running === 'remove'}
           onPress={remove}
         />
-      </LinkActions>
+      </CardActions>
     </View>
   );
 }

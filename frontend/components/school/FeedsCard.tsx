@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { LinkActions, LinkCard } from '@/components/integrations/LinkCard';
 import { Button } from '@/components/ui/Button';
+import { CardActions, IconCard } from '@/components/ui/IconCard';
 import { useAppSelector } from '@/store/hooks';
 import { selectFeeds } from '@/store/school/selectors';
 import { FeedForm } from './FeedForm';
@@ -10,7 +10,7 @@ export function FeedsCard(): ReactNode {
   const feeds = useAppSelector(selectFeeds);
   const [isAdding, setIsAdding] = useState(false);
   return (
-    <LinkCard
+    <IconCard
       icon="calendar-outline"
       title="School calendar"
       detail="Canvas without a token, Moodle, Brightspace or Blackboard"
@@ -21,7 +21,7 @@ export function FeedsCard(): ReactNode {
       {isAdding ? (
         <FeedForm onClose={() => setIsAdding(false)} />
       ) : (
-        <LinkActions>
+        <CardActions>
           <Button
             compact
             kind="secondary"
@@ -29,8 +29,8 @@ export function FeedsCard(): ReactNode {
             label="Add a calendar"
             onPress={() => setIsAdding(true)}
           />
-        </LinkActions>
+        </CardActions>
       )}
-    </LinkCard>
+    </IconCard>
   );
 }

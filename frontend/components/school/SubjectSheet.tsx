@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { Course } from '@foredue/core/records/course';
 import { MAX_SUBJECT_LENGTH } from '@foredue/core/records/submission';
+import { nullIfBlank } from '@foredue/core/text/blank';
 import { TextField } from '@/components/forms/TextField';
 import { SubjectChips } from '@/components/submissions/SubjectChips';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +20,7 @@ export function SubjectSheet({ course, onChoose, onClose }: Props): ReactNode {
   const subjects = useAppSelector(selectSubjects);
 
   async function save(): Promise<void> {
-    if (await onChoose(subject.trim() || null)) onClose();
+    if (await onChoose(nullIfBlank(subject))) onClose();
   }
 
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { subjectOfCourse } from '@foredue/core/imports/courses';
 import { titleOf, type PlacedWork } from '@foredue/core/imports/submissionEdits';
+import { joinFacts } from '@foredue/core/text/facts';
 import { Dot } from '@/components/ui/Dot';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -25,9 +26,9 @@ export function WorkList({ title, placed }: { title: string; placed: PlacedWork[
       <RowGroup>
         {soonest.map(({ id, work, course }) => {
           const subject = course && subjectOfCourse(course);
-          const detail = [work.dueAt && formatWhen(work.dueAt, today), subject].filter(Boolean);
+          const detail = joinFacts(work.dueAt && formatWhen(work.dueAt, today), subject);
           return (
-            <Row key={id} label={titleOf(work)} detail={detail.join(' · ')}>
+            <Row key={id} label={titleOf(work)} detail={detail}>
               <Dot color={colorOf(subject)} />
             </Row>
           );

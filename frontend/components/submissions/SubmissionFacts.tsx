@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
-import { focusedMinutes } from '@foredue/core/focus/timer';
+import { focusedBySubmission } from '@foredue/core/focus/focusedBySubmission';
 import type { Submission } from '@foredue/core/records/submission';
 import { plural } from '@foredue/core/text/plural';
 import { useTask } from '@/hooks/feedback/useTask';
@@ -34,9 +34,7 @@ export function SubmissionFacts({ submission }: { submission: Submission }): Rea
   const repeat = useRecord('repeat', repeatId);
   const frequency = FREQUENCIES.find(({ value }) => value === repeat?.frequency);
   const openLink = useTask((url: string) => Linking.openURL(url));
-  const minutes = useAppSelector(selectSessions)
-    .filter(({ submissionId }) => submissionId === id)
-    .reduce((sum, session) => sum + focusedMinutes(session, now), 0);
+  const minutes = focusedBySubmission(useAppSelector(selectSessions), now).get(id) ?? 0;
 
   return (
     <View className="gap-3">

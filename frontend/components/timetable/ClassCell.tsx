@@ -7,7 +7,7 @@ import { inkOn } from '@/theme/subjectColors';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { cellName } from './cellName';
+import { cellName } from './wording';
 
 interface Props {
   cell: GridCell;

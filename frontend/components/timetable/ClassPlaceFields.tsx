@@ -14,7 +14,7 @@ import { ChipChoice } from '../ui/ChipChoice';
 import { Pills } from '../ui/Pills';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
-import { WEEKS } from './WeekNotes';
+import { WEEKS } from './wording';
 
 const WEEK_CHOICES = [{ label: 'Every week', value: null }, ...WEEKS];
 

@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { cellName } from './cellName';
+import { cellName } from './wording';
 
 interface Props {
   slot: ClassSlot;

@@ -8,7 +8,7 @@ import { Hint } from '../ui/Hint';
 import { LinkRow } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
-import { cellName } from './cellName';
+import { cellName } from './wording';
 
 export function DisplacedClasses(): ReactNode {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Week } from '@foredue/core/timetable/calendar';
+import type { Week } from '@foredue/core/timetable/timetable';
 import type { GridCell, GridDay } from '@foredue/core/timetable/weekView';
 import { useGridSize } from '@/hooks/timetable/useGridSize';
 import { ClassCell } from './ClassCell';

@@ -1,19 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { GridDay } from '@foredue/core/timetable/weekView';
 import type { TimetableWeek } from '@/hooks/timetable/useTimetableWeek';
-import { formatDateRange } from '@/services/device/dateFormats';
 import { Hint } from '../ui/Hint';
 import { Pills } from '../ui/Pills';
-
-export const WEEKS = [
-  { label: 'Week A', value: 'A' },
-  { label: 'Week B', value: 'B' },
-] as const;
-
-export function spanOf([first, ...rest]: GridDay[]): string | undefined {
-  return first && formatDateRange(first.date, (rest.at(-1) ?? first).date);
-}
+import { formatDaySpan, WEEKS } from './wording';
 
 export function WeekNotes({ days, week, setWeek }: TimetableWeek): ReactNode {
   const reasons = [...new Set(days.flatMap(({ closedFor }) => closedFor ?? []))];
@@ -24,7 +14,7 @@ export function WeekNotes({ days, week, setWeek }: TimetableWeek): ReactNode {
       {reasons.map((reason) => (
         <Hint
           key={reason}
-        >{`${reason}: no classes ${spanOf(days.filter(({ closedFor }) => closedFor === reason))}`}</Hint>
+        >{`${reason}: no classes ${formatDaySpan(days.filter(({ closedFor }) => closedFor === reason))}`}</Hint>
       ))}
       <Hint>{isEmpty && 'Tap a cell to add a class.'}</Hint>
     </View>

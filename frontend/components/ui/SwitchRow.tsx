@@ -6,16 +6,15 @@ import { Touchable } from './Touchable';
 interface Props extends RowProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** The whole row is the switch, so that it is one large target with one name. */
-export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNode {
+export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
   return (
     <Touchable
       role="switch"
       aria-checked={value}
-      disabled={disabled}
+
       onPress={() => onChange(!value)}
       className="web:-outline-offset-4"
     >

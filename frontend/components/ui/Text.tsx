@@ -31,7 +31,7 @@ interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   /** Makes it a heading of this level for screen readers. */
-  level?: 1 | 2 | 3;
+  level?: 1 | 2;
 }
 
 export function Text({

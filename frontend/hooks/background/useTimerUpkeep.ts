@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { endOfRun } from '@foredue/core/focus/timer';
+import { endOfRun, isRunningOn } from '@foredue/core/focus/timer';
 import { selectClock } from '@/store/clock/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrentSession } from '@/store/timer/selectors';
@@ -16,10 +16,7 @@ export function useTimerUpkeep(): void {
 
   useEffect(() => {
     if (!session) return undefined;
-    const end =
-      session.state === 'running' && session.runDeviceId === deviceId
-        ? endOfRun(session)
-        : undefined;
+    const end = isRunningOn(deviceId, session) ? endOfRun(session) : undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const check = (): void => {
       const now = Date.now();

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { useApi } from '@/hooks/account/useApi';
-import { useFetched, type Fetched } from '@/hooks/account/useFetched';
+import { useApi } from '@/hooks/api/useApi';
+import { useFetched, type Fetched } from '@/hooks/api/useFetched';
 import { useConfirm } from '@/hooks/feedback/useAsk';
 import { useTask, type Task } from '@/hooks/feedback/useTask';
 import { ExplainedError } from '@/services/explainedError';

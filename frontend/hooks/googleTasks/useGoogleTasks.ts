@@ -1,6 +1,6 @@
 import { GOOGLE_TASKS_SCOPE, type GoogleTasksChoices } from '@foredue/core/api/googleTasks';
 import { GOOGLE_TASKS_LINK_ID, type GoogleTasksLink } from '@foredue/core/records/googleTasksLink';
-import { useApi } from '@/hooks/account/useApi';
+import { useApi } from '@/hooks/api/useApi';
 import { useConfirm } from '@/hooks/feedback/useAsk';
 import { useTask, type Task } from '@/hooks/feedback/useTask';
 import { useRecord } from '@/hooks/records/useRecord';

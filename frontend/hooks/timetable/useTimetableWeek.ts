@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { weekOn, type Week } from '@foredue/core/timetable/calendar';
+import { weekOn, type Week } from '@foredue/core/timetable/timetable';
 import {
   currentMonday,
   nextMondayOf,

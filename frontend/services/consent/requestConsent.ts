@@ -2,17 +2,15 @@ import { AuthRequest, type AuthRequestConfig } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { CONSENT_RETURN, type ProviderName, type Providers } from '@foredue/core/api/auth';
+import {
+  CONSENT_RETURN,
+  PROVIDER_LABELS,
+  type Consent,
+  type ProviderName,
+  type Providers,
+} from '@foredue/core/api/auth';
 import type { Api } from '../api/api';
 import { ExplainedError } from '../explainedError';
-
-const NAMES: Record<ProviderName, string> = { google: 'Google', twitter: 'Twitter' };
-
-/** For the backend to exchange, since it alone holds the client secret. */
-export interface Consent {
-  code: string;
-  codeVerifier: string;
-}
 
 async function visitProvider(url: string, returnUrl: string): Promise<string | null> {
   try {
@@ -33,7 +31,8 @@ export async function requestConsent(
   asked: Pick<AuthRequestConfig, 'scopes' | 'extraParams'>,
 ): Promise<Consent | null> {
   const provider = (await api<Providers>({ url: '/auth/providers' }))[name];
-  if (!provider) throw new ExplainedError(`${NAMES[name]} is not set up for this Foredue.`);
+  if (!provider)
+    throw new ExplainedError(`${PROVIDER_LABELS[name]} is not set up for this Foredue.`);
 
   const platform = Platform.OS === 'web' ? 'web' : 'app';
   const { clientId, redirectUri } = provider;
@@ -52,7 +51,7 @@ export async function requestConsent(
   const result = request.parseReturnUrl(returned);
   if (result.type === 'error' && result.params.error === 'access_denied') return null;
   if (result.type !== 'success' || !result.params.code || !request.codeVerifier) {
-    throw new ExplainedError(`${NAMES[name]} didn’t confirm that. Please try again.`);
+    throw new ExplainedError(`${PROVIDER_LABELS[name]} didn’t confirm that. Please try again.`);
   }
   return { code: result.params.code, codeVerifier: request.codeVerifier };
 }

@@ -1,10 +1,8 @@
 import { isUnderway } from '@foredue/core/focus/timer';
-import type { EntityName, RecordOf } from '@foredue/core/records/entities';
+import type { AnyRecord, EntityName } from '@foredue/core/records/entities';
 import type { Sql } from './sql';
 
 // Statements take their rows as one JSON array: a call costs far more than a row does.
-
-export type AnyRecord = RecordOf<EntityName>;
 
 export interface RecordKey {
   entity: EntityName;

@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { memoize } from '@foredue/core/collections/memoize';
 import { dueDateOf, hasDueTime, type DueAt } from '@foredue/core/submissions/deadline';
 import { addDays, daysBetween, type PlainDate, type Weekday } from '@foredue/core/time/plainDate';
 import type { WallTime } from '@foredue/core/time/wallTime';
@@ -11,13 +12,10 @@ export const uses24HourClock = getCalendars()[0].uses24hourClock ?? undefined;
 /** Formats in the device's locale. Answers are remembered, since Intl is slow on phones. */
 export function dateFormat(options: Intl.DateTimeFormatOptions): (date: PlainDate) => string {
   let format: Intl.DateTimeFormat | undefined;
-  const known = new Map<string, string>();
-  return (date) => {
+  return memoize((date) => {
     format ??= new Intl.DateTimeFormat(deviceLocale, { ...options, timeZone: 'UTC' });
-    const text = known.get(date) ?? format.format(new Date(date));
-    known.set(date, text);
-    return text;
-  };
+    return format.format(new Date(date));
+  });
 }
 
 const SHORT_DATE = { weekday: 'short', day: 'numeric', month: 'short' } as const;

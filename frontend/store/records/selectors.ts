@@ -5,7 +5,7 @@ import { STUDY_PREFERENCES_ID } from '@foredue/core/records/studyPreferences';
 import { TIMETABLE_CONFIG_ID } from '@foredue/core/records/timetableConfig';
 import { subjectColors, subjectNames } from '@foredue/core/subjects/subjects';
 import { deadlineOrder, lastDoneFirst } from '@foredue/core/submissions/order';
-import type { Timetable } from '@foredue/core/timetable/calendar';
+import type { Timetable } from '@foredue/core/timetable/timetable';
 import { SUBJECT_COLORS } from '@/theme/subjectColors';
 import { selectDayClock } from '../clock/slice';
 import type { RootState } from '../state';

@@ -2,20 +2,17 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import {
   ENTITY_NAMES,
   mapEntities,
-  type EntityName,
-  type RecordOf,
+  type AnyRecord,
+  type HeldRecords,
 } from '@foredue/core/records/entities';
-import type { AnyRecord, ShownRecords } from '@/services/database/recordRows';
+import type { ShownRecords } from '@/services/database/recordRows';
 import { pastLoaded, sessionClosed, sessionOpened } from '../account/slice';
-
-/** Every record of the open session by id, deleted ones too. It mirrors what SQLite has stored. */
-export type RecordsState = { [E in EntityName]: ReadonlyMap<string, RecordOf<E>> };
 
 export const recordsStored = createAction<ShownRecords>('records/stored');
 
-const NO_RECORDS: RecordsState = mapEntities(() => new Map<string, never>());
+const NO_RECORDS: HeldRecords = mapEntities(() => new Map<string, never>());
 
-function withRecords(state: RecordsState, records: ShownRecords): RecordsState {
+function withRecords(state: HeldRecords, records: ShownRecords): HeldRecords {
   return ENTITY_NAMES.reduce((next, entity) => {
     const changed = records[entity];
     if (!changed) return next;
@@ -25,11 +22,12 @@ function withRecords(state: RecordsState, records: ShownRecords): RecordsState {
   }, state);
 }
 
-// A plain reducer, because Immer would visit thousands of records to change one.
+// This mirrors what SQLite has stored.
+// It is a plain reducer, because Immer would visit thousands of records to change one.
 export function recordsReducer(
-  state: RecordsState = NO_RECORDS,
+  state: HeldRecords = NO_RECORDS,
   action: UnknownAction,
-): RecordsState {
+): HeldRecords {
   if (recordsStored.match(action) || pastLoaded.match(action))
     return withRecords(state, action.payload);
   if (sessionOpened.match(action)) return withRecords(NO_RECORDS, action.payload.records);

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from '@foredue/core/collections/groupBy';
 import { isLinked } from '@foredue/core/imports/isLinked';
 import type { Step } from '@foredue/core/records/step';
 import { daysLeft } from '@foredue/core/submissions/deadline';
@@ -13,10 +14,7 @@ const selectStepsBySubmission = createSelector([selectSteps], (steps) => {
   const inOrder = [...steps].sort(
     (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1),
   );
-  const groups = new Map<string, Step[]>();
-  for (const step of inOrder)
-    groups.set(step.submissionId, [...(groups.get(step.submissionId) ?? []), step]);
-  return groups;
+  return groupBy(inOrder, ({ submissionId }) => submissionId);
 });
 
 export function selectStepsOf(state: RootState, submissionId: string): Step[] {

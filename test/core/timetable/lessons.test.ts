@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { toInstant } from '@foredue/core/time/instant';
-import { weekOn } from '@foredue/core/timetable/calendar';
 import { nextLesson } from '@foredue/core/timetable/lessons';
+import { weekOn } from '@foredue/core/timetable/timetable';
 import { clockAt } from '../../fixtures/clock';
 import { aClass } from '../../fixtures/records';
 import { aTimetable } from '../../fixtures/timetable';

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { WeekGrid } from '@/components/timetable/WeekGrid';
-import { spanOf, WeekNotes } from '@/components/timetable/WeekNotes';
+import { WeekNotes } from '@/components/timetable/WeekNotes';
+import { formatDaySpan } from '@/components/timetable/wording';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTimetableWeek } from '@/hooks/timetable/useTimetableWeek';
 
@@ -14,7 +15,7 @@ export default function TimetableScreen(): ReactNode {
       fullWidth
       scrolls={false}
       title="Timetable"
-      subtitle={spanOf(shown.days)}
+      subtitle={formatDaySpan(shown.days)}
       actions={
         <IconButton
           icon="options-outline"

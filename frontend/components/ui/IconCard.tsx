@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;
   title: string;
-  /** What the link is for or, once it is made, what it is to. */
   detail: string;
   children: ReactNode;
 }
 
-export function LinkCard({ icon, title, detail, children }: Props): ReactNode {
+export function IconCard({ icon, title, detail, children }: Props): ReactNode {
   return (
     <Card role="group" aria-label={title}>
       <View className="flex-row items-center gap-3 pb-1">
@@ -33,7 +32,7 @@ export function LinkCard({ icon, title, detail, children }: Props): ReactNode {
   );
 }
 
-/** A link's compact buttons. */
-export function LinkActions({ children }: { children: ReactNode }): ReactNode {
+/** A card's compact buttons. */
+export function CardActions({ children }: { children: ReactNode }): ReactNode {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }

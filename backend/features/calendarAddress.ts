@@ -1,6 +1,6 @@
 import type { Context } from '../context';
-import type { Feature } from '../feature';
 import { calendarAddressRoutes } from '../routes/calendarAddress';
+import type { Feature } from './feature';
 
 export function calendarAddress(context: Context): Feature {
   return { routes: (api) => calendarAddressRoutes(api, context) };

@@ -1,9 +1,9 @@
 import type { Context } from '../context';
 import { queueDuePushes } from '../db/queries/googleGrants';
 import { SUBMISSIONS_CHANGED_TASK } from '../db/queries/writeRecords';
-import type { Feature } from '../feature';
 import { googleTasksRoutes } from '../routes/googleTasks';
 import { pushToGoogle } from '../services/googleTasks/push';
+import type { Feature } from './feature';
 
 export function googleTasks(context: Context): Feature {
   const queueGooglePushes = (): Promise<void> =>

@@ -1,7 +1,7 @@
 import { DAY } from '@foredue/core/time/units';
 import type { Context } from '../context';
 import { deleteExpired, deleteUnusedSince } from '../db/queries/housekeeping';
-import type { Feature } from '../feature';
+import type { Feature } from './feature';
 
 /** How long a device can be away and still be told that its account was deleted. */
 const MEMORY = 400 * DAY;

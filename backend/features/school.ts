@@ -1,9 +1,9 @@
 import { SCHOOL_SYNC_INTERVAL } from '@foredue/core/canvas/link';
 import type { Context } from '../context';
 import { queueDueFeeds, READ_FEED_TASK, type FeedKey } from '../db/queries/feeds';
-import type { Feature } from '../feature';
 import { schoolRoutes } from '../routes/school';
 import { syncFeedOnSchedule } from '../services/school/feeds';
+import type { Feature } from './feature';
 
 export function school(context: Context): Feature {
   const { db, now } = context;
