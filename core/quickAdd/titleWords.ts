@@ -10,17 +10,14 @@ const NUMBERS = String.raw`\d+[a-z]?(?:[-–/.:,&]\d+[a-z]?)*\b`;
 // In "questions 45m" and "slides 20 jan" the number is not the label's; in "ch 3 jan 20" it is.
 const HAS_UNIT = String.raw`[\d:.]+\s?(?:m|mins?|minutes|hrs?|hours?|[ap]m)\b`;
 const HAS_MONTH = String.raw`\d+\s(?:${MONTHS.join('|')})\b(?!\s\d\d?(?:st|nd|rd|th)?(?:\s|$))`;
-const NUMBERED = `${LABEL}(?!${HAS_UNIT}|${HAS_MONTH})${NUMBERS}`;
+const OWN_NUMBERS = `(?!${HAS_UNIT}|${HAS_MONTH})${NUMBERS}`;
+const NUMBERED = `(?:${LABEL}|(?<!next )\\blesson )${OWN_NUMBERS}(?: (?:and|&) ${OWN_NUMBERS})*`;
 const QUOTED = '["“][^"”]*["”]';
 const WEB_ADDRESS = String.raw`\b(?:https?://|www\.)\S+`;
 
 const ORDINAL = String.raw`\b\d\d?(?:st|nd|rd|th) (?:period|hour|block|lesson|draft|grade|century)\b`;
-const LESSON_NUMBER = `(?<!next )\\blesson (?!${HAS_UNIT}|${HAS_MONTH})${NUMBERS}`;
 
-const TITLE_WORDS = new RegExp(
-  [QUOTED, WEB_ADDRESS, ORDINAL, NUMBERED, LESSON_NUMBER].join('|'),
-  'g',
-);
+const TITLE_WORDS = new RegExp([QUOTED, WEB_ADDRESS, ORDINAL, NUMBERED].join('|'), 'g');
 // Only their case tells these from a weekday, and from the subjects IT and RE.
 const CASED_WORDS = /\bSAT\b|\b(?:Bloody|Black|Palm|Cyber) [A-Z][a-z]+day\b|(?<= )it\b|\b[Rr]e-/g;
 

@@ -53,6 +53,7 @@ test('work is added, deleted and ticked by keyboard alone', async ({ page }) => 
   await press(button(page, 'Cancel'), 'Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
   await press(button(page, 'Back'));
+  await expect(row(page, 'Essay')).toBeFocused();
   await press(page.getByRole('checkbox', { name: 'Done: Essay' }), 'Space');
   await expect(text(page, 'All done')).toBeVisible();
   await press(page.getByRole('tab', { name: 'Settings' }));

@@ -67,6 +67,26 @@ test.describe('on a Monday', () => {
     await expect(row(page, 'Essay')).toContainText('1 day');
   });
 
+  test('a double tap ticks one row, not the one that slides under it, and can be undone', async ({
+    page,
+  }) => {
+    for (const Title of ['Essay', 'Poster']) await addSubmission(page, { Title });
+    await tick(page, 'Essay');
+    await expect(row(page, 'Essay')).toBeHidden();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    await tap(page, 'Undo');
+    await expect(page.getByRole('checkbox')).toHaveCount(2);
+  });
+
+  test('the browser’s Back takes a screen’s question away with it', async ({ page }) => {
+    await addSubmission(page, { Title: 'Essay', 'Due date': '0026-11-05' });
+    await row(page, 'Essay').filter({ hasText: '3 days' }).click();
+    await tap(page, 'Delete submission');
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
   test('the form names what is wrong, a half-typed date included', async ({ page }) => {
     await tap(page, 'Add submission');
     await expect(field(page, 'Title')).toBeFocused();

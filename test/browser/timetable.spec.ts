@@ -78,3 +78,10 @@ test('a deleted class can be brought back, and a new term clears the grid', asyn
   await page.goto('/timetable');
   await expect(text(page, 'Tap a cell to add a class.')).toBeVisible();
 });
+
+test('the browser’s Back closes a class’s sheet', async ({ page }) => {
+  await tap(page, MATHS);
+  await expect(button(page, 'Edit class')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Edit class')).toBeHidden();
+});

@@ -58,7 +58,7 @@ export const WORK = [
     (page) => row(page, 'Titration lab report').click(),
   ),
   stop('edit', 'Every class', 'Edit', 'Make it repeat'),
-  stop('session', 'Duration in minutes', 'Back', 'Plan session'),
+  stop('session', 'Duration in minutes', 'Back', 'Discard', 'Plan session'),
   stop('focus-now', '25 min', 'Back', 'Focus now'),
   stop('timer', 'Pause', 'Start'),
   stop('completion', 'Mark submission done?', 'Stop'),

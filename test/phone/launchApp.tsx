@@ -49,7 +49,7 @@ export const findControl = (name, role = 'button') =>
 
 export async function tap(name, role?) {
   const control = await findControl(name, role);
-  await act(async () => void fireEvent.press(control));
+  await act(async () => void fireEvent.press(control, {}));
 }
 
 export async function type(label, text) {

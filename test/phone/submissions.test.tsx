@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import Localization from 'expo-localization';
 import { BackHandler } from 'react-native';
@@ -131,4 +131,14 @@ test('work added from a class has its subject, its next lesson and the source "t
   await tap(/^Worksheet/);
   await screen.findByText('Tomorrow, 9:30');
   expect(screen.getByText('Timetable')).toBeVisible();
+});
+
+test('a double tap does not tick the row that slides under the finger', async () => {
+  await launchTrial();
+  for (const title of ['Essay', 'Poster']) await addSubmission(title);
+  for (const title of ['Essay', 'Poster']) {
+    const touch = { currentTarget: title, nativeEvent: { pageX: 50, pageY: 250 } };
+    await act(async () => fireEvent.press(screen.getByLabelText(`Done: ${title}`), touch));
+  }
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Done: Poster');
 });

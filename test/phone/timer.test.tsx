@@ -48,3 +48,12 @@ test('a pause lets the screen sleep, drops the notice and survives a restart', a
   await tap('Stop');
   await screen.findByText('10 focused minutes');
 });
+
+test('finishing the work stops its timer', async () => {
+  await leaveAppFor(10 * MINUTE);
+  await tap('Close timer');
+  await screen.findByRole('button', { name: 'Open timer: Essay, running' });
+  await tap('Mark done');
+  await leaveAppFor(HOUR);
+  expect(screen.getByText('10 minutes')).toBeVisible();
+});

@@ -3,7 +3,6 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
 import { SECOND } from '@foredue/core/time/units';
-import { useAppSelector } from '@/store/hooks';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -21,12 +20,10 @@ const LOOK = {
   ),
 };
 
-export default function ErrorToast(): ReactNode {
-  const error = useAppSelector((state) => state.feedback.error);
+export default function ErrorToast({ error }: { error: { message: string } }): ReactNode {
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!error) return;
     Toast.error(error.message);
     AccessibilityInfo.announceForAccessibility(error.message);
   }, [error]);

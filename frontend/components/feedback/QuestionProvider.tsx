@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { AskContext, type Ask, type Question } from '@/hooks/feedback/useAsk';
+import { AskContext, type AskUntil, type Question } from '@/hooks/feedback/useAsk';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { RADIUS } from '@/theme/tokens';
 import { Button } from '../ui/Button';
@@ -56,14 +56,15 @@ function QuestionDialog({
 
 export function QuestionProvider({ children }: { children: ReactNode }): ReactNode {
   const [[asked], setWaiting] = useState<Asked[]>([]);
-  const ask = useCallback<Ask>(
-    (question) =>
+  const ask = useCallback<AskUntil>(
+    (question, signal) =>
       new Promise((resolve) => {
         Keyboard.dismiss();
         const reply = (answer?: string): void => {
           setWaiting((waiting) => waiting.filter((other) => other.reply !== reply));
           resolve(answer);
         };
+        signal?.addEventListener('abort', () => reply());
         setWaiting((waiting) => [...waiting, { ...question, reply }]);
       }),
     [],

@@ -7,9 +7,11 @@ export function SystemPicker({ mode, label, value, onChange }: PickerProps): Rea
   const input = useRef<HTMLInputElement>(null);
 
   // A half-typed date has no value either. It must fail validation, not pass for "no date".
-  const report = ({ currentTarget }: SyntheticEvent<HTMLInputElement>): void => {
+  const report = ({ currentTarget, type }: SyntheticEvent<HTMLInputElement>): void => {
     const typed = currentTarget.validity.badInput ? '' : currentTarget.value || null;
-    if (typed !== value) onChange(typed);
+    // A year left at two digits is this century's.
+    const meant = typed && type === 'blur' ? typed.replace(/^00(?=\d\d-)/, '20') : typed;
+    if (meant !== value) onChange(meant);
   };
 
   useEffect(() => {

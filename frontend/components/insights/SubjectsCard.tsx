@@ -60,7 +60,7 @@ export function SubjectsCard({ focus }: { focus: FocusedTime }): ReactNode {
               </View>
               <View className="ml-auto flex-row">
                 <Text variant="small">{formatMinutes(minutes)}</Text>
-                <Text variant="small" tone="quiet" className="min-w-12 text-right">
+                <Text variant="small" tone="quiet" className="w-[3rem] text-right">
                   {share}
                 </Text>
               </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { OfflineBanner } from '../account/OfflineBanner';
+import { ConfirmationBar } from '../feedback/ConfirmationBar';
 import { TimerBar } from '../timer/TimerBar';
 import { ScreenFrame, type ScreenFrameProps } from '../ui/ScreenFrame';
 import { Text } from '../ui/Text';
@@ -18,6 +19,7 @@ export function TabScreen({ title, subtitle, actions, ...frame }: Props): ReactN
     <>
       <ScreenFrame
         {...frame}
+        overlay={<ConfirmationBar />}
         reachesBottom={false}
         header={
           <View className="gap-3 px-5 pb-3 pt-5">
@@ -36,7 +38,7 @@ export function TabScreen({ title, subtitle, actions, ...frame }: Props): ReactN
           </View>
         }
       />
-      <TimerBar />
+      <TimerBar className="w-full max-w-column self-center px-5 py-2" />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Submission } from '@foredue/core/records/submission';
-import { selectAwaitsPast, selectSignedIn } from '@/store/account/slice';
+import { selectAwaitsPast } from '@/store/account/slice';
 import { useAppSelector } from '@/store/hooks';
 import { selectSubmissions } from '@/store/records/selectors';
+import { OnceFetched } from '../account/OnceFetched';
 import { EmptyState } from '../ui/EmptyState';
-import { Loading } from '../ui/Loading';
 
 export function NoSubmissions({
   status,
@@ -14,17 +14,12 @@ export function NoSubmissions({
   isSearching: boolean;
 }): ReactNode {
   const hasAny = useAppSelector((state) => selectSubmissions(state).length > 0);
-  const awaitsFirstSync = useAppSelector(
-    (state) =>
-      selectSignedIn(state) !== null && state.sync.syncedAt === null && !state.sync.isOffline,
-  );
 
   if (useAppSelector(selectAwaitsPast)) return null;
   if (isSearching) {
     const detail = `Try other words, or look under ${status === 'open' ? 'Done' : 'Open'}.`;
     return <EmptyState icon="search" title="Nothing matches" detail={detail} />;
   }
-  if (awaitsFirstSync) return <Loading name="Fetching your work" />;
   if (status === 'done')
     return (
       <EmptyState
@@ -41,5 +36,9 @@ export function NoSubmissions({
         detail="Nothing is due. Enjoy the free time."
       />
     );
-  return <EmptyState icon="document-text-outline" title="No submissions yet – tap + to add one" />;
+  return (
+    <OnceFetched>
+      <EmptyState icon="document-text-outline" title="No submissions yet – tap + to add one" />
+    </OnceFetched>
+  );
 }

@@ -27,7 +27,10 @@ export function RepeatFields({ form: { control }, change }: EditForm<SubmissionD
         icon="repeat"
         label="Make it repeat"
         className="-ml-3 self-start"
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          setIsOpen(true);
+          change({ frequency: 'weekly' });
+        }}
       />
     );
   }

@@ -4,6 +4,7 @@ import type { Submission } from '@foredue/core/records/submission';
 import { useDeleteSubmission } from '@/hooks/submissions/useDeleteSubmission';
 import { useAppDispatch } from '@/store/hooks';
 import { toggleDone } from '@/store/submissions/thunks';
+import { TimerBar } from '../timer/TimerBar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -46,6 +47,7 @@ export function SubmissionDetail({ submission }: { submission: Submission }): Re
         )
       }
     >
+      <TimerBar />
       <SubmissionFacts submission={submission} />
       {!!notes && (
         <Section title="Notes">

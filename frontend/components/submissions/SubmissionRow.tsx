@@ -55,7 +55,7 @@ export const SubmissionRow = memo(function SubmissionRow({
           <DueBadge submission={submission} />
         </View>
         {facts !== '' && (
-          <Text variant="small" tone="quiet">
+          <Text variant="small" tone="quiet" className="text-left">
             {facts}
           </Text>
         )}

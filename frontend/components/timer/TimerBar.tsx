@@ -20,27 +20,32 @@ function Bar({ session }: { session: FocusSession }): ReactNode {
   const navigation = useNavigation();
   const { title, color, ink } = useSessionLook(session);
   return (
-    <View className="w-full max-w-column self-center px-5 py-2">
-      <Touchable
-        aria-label={`Open timer: ${title}, ${session.state}`}
-        onPress={() => navigation.navigate('Timer', { id: session.id })}
-        className="min-h-12 flex-row items-center gap-3 rounded-2xl px-4"
-        style={{ backgroundColor: color }}
-      >
-        <Icon name={session.state === 'paused' ? 'pause' : 'timer-outline'} size={20} color={ink} />
-        <Text variant="label" numberOfLines={1} className="flex-1" style={{ color: ink }}>
-          {title}
-        </Text>
-        <Text variant="strong" style={{ color: ink }}>
-          <TimeLeft session={session} />
-        </Text>
-      </Touchable>
-    </View>
+    <Touchable
+      aria-label={`Open timer: ${title}, ${session.state}`}
+      onPress={() => navigation.navigate('Timer', { id: session.id })}
+      className="min-h-12 flex-row items-center gap-3 rounded-2xl px-4"
+      style={{ backgroundColor: color }}
+    >
+      <Icon name={session.state === 'paused' ? 'pause' : 'timer-outline'} size={20} color={ink} />
+      <Text variant="label" numberOfLines={1} className="flex-1" style={{ color: ink }}>
+        {title}
+      </Text>
+      <Text variant="strong" style={{ color: ink }}>
+        <TimeLeft session={session} />
+      </Text>
+    </Touchable>
   );
 }
 
 /** The way back to a running or paused timer. */
-export function TimerBar(): ReactNode {
+export function TimerBar({ className }: { className?: string }): ReactNode {
   const session = useAppSelector(selectCurrentSession);
-  return useIsFocused() && session && <Bar session={session} />;
+  return (
+    useIsFocused() &&
+    session && (
+      <View className={className}>
+        <Bar session={session} />
+      </View>
+    )
+  );
 }

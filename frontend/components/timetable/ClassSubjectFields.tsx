@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { subjectKey } from '@foredue/core/subjects/subjectKey';
 import { classBySubject } from '@foredue/core/subjects/subjects';
 import type { ClassDraft } from '@foredue/core/timetable/classDraft';
@@ -13,7 +13,7 @@ import { TextField } from '../forms/TextField';
 import { SubjectChips } from '../submissions/SubjectChips';
 import { ColorSwatches } from './ColorSwatches';
 
-export function ClassSubjectFields({ form, change }: EditForm<ClassDraft>): ReactNode {
+export function ClassSubjectFields({ form, change, submit }: EditForm<ClassDraft>): ReactNode {
   const { control } = form;
   const { errors } = useFormState({ control });
   const [subject, color] = useWatch({ control, name: ['subject', 'color'] });
@@ -38,6 +38,7 @@ export function ClassSubjectFields({ form, change }: EditForm<ClassDraft>): Reac
           autoFocus={subjects.length === 0}
           value={subject}
           onChangeText={type}
+          onSubmitEditing={Platform.OS === 'web' ? submit : undefined}
           error={errors.subject?.message}
         />
         <SubjectChips subjects={subjects} value={subject} onChange={pick} />

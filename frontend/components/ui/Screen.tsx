@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ConfirmationBar } from '../feedback/ConfirmationBar';
 import { IconButton } from './IconButton';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { Text } from './Text';
@@ -21,6 +22,7 @@ export function Screen({ title, actions, ...frame }: Props): ReactNode {
   return (
     <ScreenFrame
       {...frame}
+      overlay={<ConfirmationBar />}
       header={
         <View className="flex-row items-center gap-2 px-5 py-3">
           <IconButton icon="chevron-back" name="Back" onPress={goBack} />

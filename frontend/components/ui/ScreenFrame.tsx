@@ -6,6 +6,8 @@ export interface ScreenFrameProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home bar: the place for the main action. */
   footer?: ReactNode;
+  /** Floats over the content, clear of the footer. */
+  overlay?: ReactNode;
   /** False when the content brings its own list. */
   scrolls?: boolean;
   /** Fills a wide window rather than keeping to the centred column. */
@@ -18,6 +20,7 @@ export interface ScreenFrameProps {
 export function ScreenFrame({
   header,
   footer,
+  overlay,
   scrolls = true,
   fullWidth,
   reachesBottom = true,
@@ -35,17 +38,20 @@ export function ScreenFrame({
     <View className="flex-1 bg-page" style={padding}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View className={column}>{header}</View>
-        {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow"
-          >
-            <View className={`${column} grow gap-5 px-5 pb-6 pt-2`}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View className={`${column} flex-1`}>{children}</View>
-        )}
+        <View className="flex-1">
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow"
+            >
+              <View className={`${column} grow gap-5 px-5 pb-6 pt-2`}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View className={`${column} flex-1`}>{children}</View>
+          )}
+          {overlay}
+        </View>
         {!!footer && <View className={`${column} gap-2 px-5 pb-4 pt-3`}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +20,12 @@ const AT_BOTTOM = { justifyContent: 'flex-end', margin: 0 } as const;
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { colors, reducesMotion } = useTheme();
   const insets = useSafeAreaInsets();
+  const isScreenOnTop = useIsFocused();
+  // A browser's Back changes the screen beneath.
+  useEffect(() => {
+    if (!isScreenOnTop) onClose();
+  }, [isScreenOnTop, onClose]);
+
   return (
     <Modal
       isVisible

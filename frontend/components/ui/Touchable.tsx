@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
+import { isStrayTap } from './strayTap';
 
 interface Props extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -27,7 +28,7 @@ export function Touchable({
       {...keyboard}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(event) || onPress()}
       className={`active:opacity-70 ${disabled ? 'opacity-50' : ''} ${className}`}
     />
   );

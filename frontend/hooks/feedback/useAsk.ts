@@ -1,4 +1,4 @@
-import { createContext, use, useCallback } from 'react';
+import { createContext, use, useCallback, useEffect, useRef } from 'react';
 
 export interface Question {
   title: string;
@@ -9,14 +9,23 @@ export interface Question {
 }
 
 /** Resolves to the answer that was tapped, or to undefined if the student cancelled. */
-export type Ask = (question: Question) => Promise<string | undefined>;
+type Ask = (question: Question) => Promise<string | undefined>;
 
-export const AskContext = createContext<Ask | null>(null);
+/** The question is cancelled once the signal says that its asker has gone. */
+export type AskUntil = (question: Question, signal?: AbortSignal) => ReturnType<Ask>;
+
+export const AskContext = createContext<AskUntil | null>(null);
 
 export function useAsk(): Ask {
   const ask = use(AskContext);
   if (!ask) throw new Error('useAsk needs a QuestionProvider above it');
-  return ask;
+  const presence = useRef<AbortController>(null);
+  useEffect(() => {
+    const mounted = new AbortController();
+    presence.current = mounted;
+    return () => mounted.abort();
+  }, []);
+  return useCallback((question) => ask(question, presence.current?.signal), [ask]);
 }
 
 type Confirm = (question: Omit<Question, 'answers'> & { action: string }) => Promise<boolean>;

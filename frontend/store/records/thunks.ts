@@ -38,7 +38,9 @@ export function save(edits: readonly Edit[], undoMessage?: string): AppThunk<Pro
       const { records, undo } = await writeEdits(replicaOf(database, owner), edits);
       dispatch(showRecords(owner, records));
       dispatch(editsQueued());
-      if (undoMessage) dispatch(confirmationShown({ message: undoMessage, undo }));
+      // A second tap that changed nothing must not replace the first one's undo.
+      if (undoMessage && undo.length > 0)
+        dispatch(confirmationShown({ message: undoMessage, undo }));
       return true;
     } catch (error) {
       dispatch(showFailure(error, NOT_SAVED));

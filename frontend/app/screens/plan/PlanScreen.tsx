@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { OnceFetched } from '@/components/account/OnceFetched';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { Agenda } from '@/components/plan/Agenda';
 import { MendOffer } from '@/components/plan/MendOffer';
@@ -32,10 +33,12 @@ export default function PlanScreen(): ReactNode {
         </>
       }
     >
-      <WeekStrip />
-      <Button label="Plan my week" onPress={() => navigation.navigate('PlanPreview')} />
-      <MendOffer />
-      <Agenda />
+      <OnceFetched>
+        <WeekStrip />
+        <Button label="Plan my week" onPress={() => navigation.navigate('PlanPreview')} />
+        <MendOffer />
+        <Agenda />
+      </OnceFetched>
     </TabScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { OnceFetched } from '@/components/account/OnceFetched';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { WeekGrid } from '@/components/timetable/WeekGrid';
 import { WeekNotes } from '@/components/timetable/WeekNotes';
@@ -24,8 +25,10 @@ export default function TimetableScreen(): ReactNode {
         />
       }
     >
-      <WeekNotes {...shown} />
-      <WeekGrid days={shown.days} week={shown.week} />
+      <OnceFetched>
+        <WeekNotes {...shown} />
+        <WeekGrid days={shown.days} week={shown.week} />
+      </OnceFetched>
     </TabScreen>
   );
 }
