@@ -1,9 +1,11 @@
 import type { StudyPreferences } from '../records/studyPreferences';
 import { daysBetween } from '../time/plainDate';
-import { dateAt, todayOf, type Clock } from '../time/zone';
+import { todayOf, type Clock } from '../time/zone';
 import { bookingsOf, type Booking, type SessionBooking } from './bookings';
+import { effortGauge } from './effort';
+import { handInTimes } from './handIn';
 import { studyDays, WEEK_DAYS, type StudyDay } from './studyDays';
-import { byUrgency, dueInClass, tasksOf, type Task } from './tasks';
+import { byUrgency, taskOf, workInSight, type Task } from './tasks';
 import type { Workload } from './workload';
 
 /** A workload, read once into the planner's terms. A changed copy of it asks "what if?". */
@@ -14,21 +16,26 @@ export interface Situation<B extends Booking = Booking> {
   tasks: readonly Task[];
   overdue: readonly Task[];
   undated: readonly Task[];
-  /** From today to the last deadline, and at least a week. */
+  /** From today to past the last deadline, and at least a week. */
   days: readonly StudyDay[];
   bookings: readonly B[];
 }
 
 export function situationOf(workload: Workload, clock: Clock): Situation<SessionBooking> {
-  const all = tasksOf(workload, clock);
-  const tasks = all.filter(({ deadline }) => deadline > clock.now && deadline < Infinity);
-  const lastDate = dateAt(tasks.at(-1)?.deadline ?? clock.now, clock.zone);
-  const dayCount = Math.max(WEEK_DAYS, daysBetween(todayOf(clock), lastDate) + 1);
-  const days = studyDays(workload, dayCount, clock);
+  const work = workInSight(workload, clock);
+  const today = todayOf(clock);
+  const lastDue = work.reduce((last, { dueAt }) => (dueAt && dueAt > last ? dueAt : last), today);
+  // Comparing text spares parsing every deadline. Two more days cover any zone's offset.
+  const dayCount = daysBetween(today, lastDue.slice(0, 10)) + 3;
+  const days = studyDays(workload, Math.max(WEEK_DAYS, dayCount), clock);
+
+  const effortOf = effortGauge(workload, clock.now);
+  const handInOf = handInTimes(days, clock);
+  const all = work.map((one) => taskOf(one.id, effortOf(one), handInOf(one))).sort(byUrgency);
   return {
     clock,
     preferences: workload.preferences,
-    tasks: tasks.map((task) => dueInClass(task, days, clock.now)).sort(byUrgency),
+    tasks: all.filter(({ deadline }) => deadline > clock.now && deadline < Infinity),
     overdue: all.filter(({ deadline }) => deadline <= clock.now),
     undated: all.filter(({ deadline }) => deadline === Infinity),
     days,

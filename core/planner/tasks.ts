@@ -1,14 +1,10 @@
 import { groupBy } from '../collections/groupBy';
-import { memoize } from '../collections/memoize';
 import type { Submission } from '../records/submission';
-import { isSameSubject } from '../subjects/subjectKey';
-import { deadlineOf, hasDueTime, type DueAt } from '../submissions/deadline';
-import { addDays, type PlainDate } from '../time/plainDate';
+import { addDays } from '../time/plainDate';
 import { MINUTE } from '../time/units';
 import { todayOf, type Clock } from '../time/zone';
 import type { Booking } from './bookings';
-import { effortGauge } from './effort';
-import type { StudyDay } from './studyDays';
+import type { Effort } from './effort';
 import { openSubmissions, type Workload } from './workload';
 
 /** An open submission, as so many minutes to find before a deadline. */
@@ -19,8 +15,6 @@ export interface Task {
   deadline: number;
   estimateMinutes: number;
   isGuess: boolean;
-  /** Set for work that has a due date but no time, which a lesson that day may collect. */
-  handIn?: { subject: string; date: PlainDate };
 }
 
 /** Thirteen weeks hold the largest estimate twice over, at the usual daily maximum. */
@@ -32,44 +26,27 @@ export function byUrgency(a: Task, b: Task): number {
   return a.estimateMinutes - b.estimateMinutes || (a.submissionId < b.submissionId ? -1 : 1);
 }
 
-/** From Canvas, a bare date means 23:59. */
-function handInOf({ subject, dueAt, source }: Submission): Task['handIn'] {
-  if (!subject || !dueAt || hasDueTime(dueAt) || source === 'canvas') return undefined;
-  return { subject, date: dueAt };
-}
-
-/** Brings a deadline forward to the lesson that will collect the work, while that is still ahead. */
-export function dueInClass(task: Task, days: readonly StudyDay[], now: number): Task {
-  const { handIn } = task;
-  const day = handIn && days.find(({ date }) => date === handIn.date);
-  const lesson = day && day.lessons.find(({ slot }) => isSameSubject(slot.subject, handIn.subject));
-  return lesson && lesson.start > now ? { ...task, deadline: lesson.start } : task;
-}
-
-/** The work left on each open submission that is not due beyond the horizon, most urgent first. */
-export function tasksOf(workload: Workload, clock: Clock): Task[] {
+/** The open submissions that are not due beyond the horizon. */
+export function workInSight(workload: Workload, clock: Clock): Submission[] {
   const horizon = addDays(todayOf(clock), HORIZON_DAYS);
-  const effortOf = effortGauge(workload, clock.now);
-  const deadlineFor = memoize((dueAt: DueAt) => deadlineOf(dueAt, clock.zone));
-  return (
-    openSubmissions(workload)
-      // A school's undated items are mostly gradebook columns, such as attendance.
-      .filter(({ dueAt, externalId, estimateMinutes }) =>
-        dueAt === null ? externalId === null || estimateMinutes !== null : dueAt < horizon,
-      )
-      .map((submission) => {
-        const { estimateMinutes, basis, minutesLeft } = effortOf(submission);
-        return {
-          submissionId: submission.id,
-          minutes: minutesLeft,
-          deadline: submission.dueAt === null ? Infinity : deadlineFor(submission.dueAt),
-          estimateMinutes,
-          isGuess: basis !== 'student',
-          handIn: handInOf(submission),
-        };
-      })
-      .sort(byUrgency)
+  return openSubmissions(workload).filter(({ dueAt, externalId, estimateMinutes }) =>
+    // A school's undated items are mostly gradebook columns, such as attendance.
+    dueAt === null ? externalId === null || estimateMinutes !== null : dueAt < horizon,
   );
+}
+
+export function taskOf(
+  submissionId: string,
+  { estimateMinutes, basis, minutesLeft }: Effort,
+  deadline: number,
+): Task {
+  return {
+    submissionId,
+    minutes: minutesLeft,
+    deadline,
+    estimateMinutes,
+    isGuess: basis !== 'student',
+  };
 }
 
 /** The minutes that a task's bookings will have worked by its deadline. */

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import type { Submission } from '@foredue/core/records/submission';
-import { useOutlook } from '@/hooks/plan/useOutlook';
 import { selectToday } from '@/store/clock/slice';
 import { useAppSelector } from '@/store/hooks';
-import { selectEffortGauge } from '@/store/plan/selectors';
+import { selectEffortGauge, selectOutlook } from '@/store/plan/selectors';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { effortText, isAlarm, outlookText } from './outlookText';
 import { Remedies } from './Remedies';
 
 export function StartByCard({ submission }: { submission: Submission }): ReactNode {
-  const outlook = useOutlook(submission.id);
+  const outlook = useAppSelector(selectOutlook).get(submission.id);
   const effortOf = useAppSelector(selectEffortGauge);
   const today = useAppSelector(selectToday);
   if (submission.status === 'done') return null;

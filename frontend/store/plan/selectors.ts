@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { agendaOf } from '@foredue/core/planner/agenda';
 import { effortGauge } from '@foredue/core/planner/effort';
 import { mendFor } from '@foredue/core/planner/mend';
+import { outlookFor } from '@foredue/core/planner/outlook';
 import { planWeek } from '@foredue/core/planner/planWeek';
 import { remediesFor } from '@foredue/core/planner/remedies';
 import { weekLoad } from '@foredue/core/planner/weekLoad';
@@ -25,6 +26,7 @@ export const selectWorkload = createSelector(
   }),
 );
 
+export const selectOutlook = createSelector([selectWorkload, selectClock], outlookFor);
 export const selectAgenda = createSelector([selectWorkload, selectClock], agendaOf);
 export const selectWeekLoad = createSelector([selectWorkload, selectClock], weekLoad);
 export const selectWeekPlan = createSelector([selectWorkload, selectClock], planWeek);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TabScreen } from '@/components/navigation/TabScreen';
+import { StartByLabels } from '@/components/plan/StartByLabel';
 import { HomeControls } from '@/components/submissions/HomeControls';
 import { SubmissionList } from '@/components/submissions/SubmissionList';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,7 +24,9 @@ export default function HomeScreen(): ReactNode {
   return (
     <TabScreen title="Home" subtitle={formatLongDate(today)} actions={searchButton} scrolls={false}>
       <HomeControls {...list} />
-      <SubmissionList {...list} />
+      <StartByLabels>
+        <SubmissionList {...list} />
+      </StartByLabels>
     </TabScreen>
   );
 }
