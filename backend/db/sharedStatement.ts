@@ -1,16 +1,24 @@
+import { setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
+/** So that one slow statement cannot hold up those after it. */
+const LONGEST_WAIT_MS = 4;
+
 /**
- * Lets the requests that arrive in one turn of the event loop share one statement. A round trip
+ * Lets the requests that arrive while a statement is running share the next one. A round trip
  * costs far more than a row, so the busier the server is, the less each request costs.
  */
 export function sharedStatement<Input, Output>(
   run: (inputs: readonly Input[]) => Promise<Output[]>,
 ): (input: Input) => Promise<Output> {
-  const loader = new DataLoader(run, {
+  let latest: Promise<Output[]> | undefined;
+  const loader = new DataLoader((inputs: readonly Input[]) => (latest = run(inputs)), {
     cache: false,
     maxBatchSize: 50,
-    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    batchScheduleFn(dispatch) {
+      const soon = (): unknown => setImmediate(dispatch);
+      Promise.race([latest, setTimeout(LONGEST_WAIT_MS)]).then(soon, soon);
+    },
   });
   return (input) => loader.load(input);
 }
