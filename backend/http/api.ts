@@ -6,9 +6,11 @@ import type {
   FastifyTypeProvider,
 } from 'fastify';
 import type { InferType, ISchema } from 'yup';
+import { hasMoreBracketsThan } from '@foredue/core/json/shape';
 import type { Context } from '../context';
 import type { Account } from '../db/queries/accounts';
 import { createAuthenticator } from '../services/accounts/sessions';
+import { invalidRequest } from '../services/refusal';
 import { compileValidator } from './validation';
 
 declare module 'fastify' {
@@ -39,13 +41,21 @@ export function bearerTokenOf({ headers }: Pick<FastifyRequest, 'headers'>): str
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
+/** Far more than the few thousand in a full batch. */
+const MAX_BRACKETS = 250_000;
+
 /** HTTP clients give a request with no body all sorts of content types, so none is refused. */
 function readBodiesAsJson(scope: FastifyInstance): void {
   const parseJson = scope.getDefaultJsonParser('remove', 'remove');
   scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null) : void parseJson(request, body, done),
-  );
+  scope.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null);
+    if (hasMoreBracketsThan(MAX_BRACKETS, body))
+      return done(
+        invalidRequest('body', `must hold at most ${MAX_BRACKETS} nested objects and lists`),
+      );
+    void parseJson(request, body, done);
+  });
 }
 
 export function asApi(scope: FastifyInstance, context: Context): Api {

@@ -1,4 +1,4 @@
-import { isDeeperThan, isObject } from '../json/shape';
+import { hasMoreBracketsThan, isDeeperThan, isObject } from '../json/shape';
 import { missingFields, withDefaults } from '../records/defaults';
 import { isEntityName, type EntityName, type RecordOf } from '../records/entities';
 import { uuid } from '../records/fields';
@@ -26,9 +26,7 @@ function damaged(reason: string): UnreadableBackup {
 
 function parse(text: string): unknown {
   if (text === '') throw new UnreadableBackup('This file is empty.');
-  // Within the size limit, a file of nothing but brackets would still parse into gigabytes.
-  if (text.split(/[[{]/, MAX_BRACKETS).length === MAX_BRACKETS)
-    throw new UnreadableBackup(TOO_MUCH);
+  if (hasMoreBracketsThan(MAX_BRACKETS, text)) throw new UnreadableBackup(TOO_MUCH);
   try {
     return JSON.parse(text);
   } catch {
