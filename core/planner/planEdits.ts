@@ -1,4 +1,4 @@
-import type { FocusSession } from '../records/focusSession';
+import type { HeldRecords } from '../records/entities';
 import { derivedId } from '../records/ids';
 import { RESTORED, WITHDRAWN } from '../records/withdrawal';
 import type { Edit } from '../sync/edit';
@@ -6,7 +6,7 @@ import { TIME_ZERO } from '../time/instant';
 import type { PlanChanges, ProposedSession } from './planChanges';
 
 /** With the deleted ones. */
-type HeldSessions = ReadonlyMap<string, FocusSession>;
+type HeldSessions = HeldRecords['focusSession'];
 
 /** Two devices that accept the same plan make the same sessions. */
 function idFor(session: ProposedSession, held: HeldSessions, attempt = 0): string {
