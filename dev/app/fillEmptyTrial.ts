@@ -8,7 +8,7 @@ export function fillEmptyTrial(store: AppStore): void {
   let wasTrial = false;
   store.subscribe(() => {
     const { account, records } = store.getState();
-    const isTrial = account.session === 'trial';
+    const isTrial = account.session === 'trial' && !account.awaitsPast;
     const hasJustOpened = isTrial && !wasTrial;
     wasTrial = isTrial;
     if (hasJustOpened && records.submission.size === 0)
