@@ -19,6 +19,9 @@ const USUAL_CONSENT = {
 const DUE_JOBS = `select 1 from graphile_worker.jobs
   where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
 
+const RESCHEDULE_JOBS_TO_NOW = `select graphile_worker.reschedule_jobs(
+  array(select id from graphile_worker.jobs where run_at > now()), now())`;
+
 /**
  * A real backend in this process, with a fresh database, an inbox, and Google and Twitter stand-ins.
  * Options: `env` and `endpoints` to lay over the usual ones; `webRoot`, a browser build to serve;
@@ -56,9 +59,17 @@ export async function startTestBackend(options = {}) {
   const query = async (text, values?) =>
     (await backend.context.db.$client.query(text, values)).rows;
 
-  /** Waits until no job is running or due. One that failed and is waiting to retry is not due. */
-  async function jobsDone() {
+  /** Resolves when no job is running or due. Jobs with a future `run_at` stay in the queue. */
+  async function waitForDueJobs() {
     while ((await query(DUE_JOBS)).length > 0) await setTimeout(20);
+  }
+
+  /** Runs jobs, delayed retries included, until the queue is empty. */
+  async function drainJobQueue() {
+    while ((await query('select from graphile_worker.jobs')).length > 0) {
+      await query(RESCHEDULE_JOBS_TO_NOW);
+      await waitForDueJobs();
+    }
   }
 
   return {
@@ -69,7 +80,8 @@ export async function startTestBackend(options = {}) {
     twitter,
     logLines,
     query,
-    jobsDone,
+    waitForDueJobs,
+    drainJobQueue,
     api: apiClient({ baseURL: url }),
     mails: (address?) => signInMails(inbox, address),
     signIn: (email?) => signInByMail(url, inbox, email),
@@ -81,7 +93,7 @@ export async function startTestBackend(options = {}) {
       }),
     async runJob(task, payload = {}) {
       await query('select graphile_worker.add_job($1, $2)', [task, payload]);
-      await jobsDone();
+      await waitForDueJobs();
     },
     async stop() {
       await backend.stop();

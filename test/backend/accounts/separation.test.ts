@@ -40,7 +40,7 @@ async function accountUsingEverything() {
     await device.push([diary]),
   ];
   expect(replies.filter(({ status }) => status >= 300).map(({ data }) => data)).toEqual([]);
-  await backend.jobsDone();
+  await backend.drainJobQueue();
   return { ...device, diary };
 }
 
@@ -105,7 +105,7 @@ test.each(Object.entries(ATTEMPTS))(
 
     expect((await backend.api.request(request)).status).toBe(401);
     const reply = await (await backend.signIn()).api.request(request);
-    await backend.jobsDone();
+    await backend.drainJobQueue();
 
     expect([200, 204, 404, 422]).toContain(reply.status);
     for (const secret of [
@@ -132,12 +132,7 @@ test('deleting an account leaves only its marker, even with uploads under way', 
 
   const upload = () => leaver.push([newSubmission()]);
   const replies = await Promise.all([upload(), leaver.api.delete('/account'), upload(), upload()]);
-  await backend.jobsDone();
-  // A job that the deletion interrupted finds nothing to do on its next try.
-  await backend.query(
-    'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
-  );
-  await backend.jobsDone();
+  await backend.drainJobQueue();
 
   expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
   const left = await rowsMentioning(leaver.user);

@@ -89,7 +89,7 @@ test('disconnecting forgets the grant and leaves the tasks, which a reconnection
   const student = await aPushingStudent([essay]);
   await student.api.delete('/google-tasks');
   await student.push([editOf(essay, { title: 'Final essay' })]);
-  await backend.jobsDone();
+  await backend.waitForDueJobs();
   expect((await student.link()).deleted).toBe(true);
   expect(await grantsOf(student)).toEqual([]);
   expect(student.tasks()).toMatchObject([{ title: 'Essay draft' }]);

@@ -116,7 +116,7 @@ test.each([
   tasks.fault = () => fault;
   await student.push([newSubmission(), newSubmission()]);
   await until(() => tasks.calls.length > 0);
-  await backend.jobsDone();
+  await backend.waitForDueJobs();
   expect((await student.link()).lastError).toBeNull();
 
   skip(10 * MINUTE);

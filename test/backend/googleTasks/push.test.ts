@@ -53,7 +53,7 @@ test('nothing is sent while push is off, and switching it on sends the open work
   await student.connect();
   const gone = newSubmission({ title: 'Gone' });
   await student.push([newSubmission(), newSubmission({ status: 'done' }), gone, deletionOf(gone)]);
-  await backend.jobsDone();
+  await backend.waitForDueJobs();
   expect(student.tasks()).toEqual([]);
 
   await student.choose({ taskListId: student.school.id, pushEnabled: true });

@@ -18,7 +18,7 @@ test('two servers on one database run each scheduled job once', async () => {
 
   const stops = await Promise.all([1, 2].map(() => startWorker(backend.context, [feature])));
   await vi.waitFor(() => expect(new Set(ticks).size).toBeGreaterThanOrEqual(19), 30_000);
-  await backend.jobsDone();
+  await backend.waitForDueJobs();
   await Promise.all(stops.map((stop) => stop()));
   expect(ticks).toHaveLength(new Set(ticks).size);
 });
