@@ -1,27 +1,31 @@
+import { groupBy } from '../collections/groupBy';
 import { memoize } from '../collections/memoize';
 import type { Submission } from '../records/submission';
 import { subjectKey } from '../subjects/subjectKey';
 import { deadlineOf, hasDueTime, type DueAt } from '../submissions/deadline';
 import type { Clock } from '../time/zone';
-import type { StudyDay } from './studyDays';
+import type { Lesson } from '../timetable/lessons';
 
 /**
- * Tells when work must be ready. With a date but no time, that is its subject's lesson that day,
- * while one is still ahead. From Canvas, a bare date means 23:59.
+ * Returns a function from a submission to its hand-in time. A date-only `dueAt` resolves to the
+ * start of the subject's lesson on that date, if that is after `now`. For Canvas it means 23:59.
  */
-export function handInTimes(
-  days: readonly StudyDay[],
+export function createHandInResolver(
+  lessons: readonly Lesson[],
   { now, zone }: Clock,
 ): (submission: Submission) => number {
-  const lessonsOn = new Map(days.map(({ date, lessons }) => [date, lessons]));
-  const endOf = memoize((date: DueAt) => deadlineOf(date, zone));
-  const keyOf = memoize(subjectKey);
+  const lessonsByDate = groupBy(lessons, ({ date }) => date);
+  const getEndOfDay = memoize((date: DueAt) => deadlineOf(date, zone));
+  const getSubjectKey = memoize(subjectKey);
 
   return ({ dueAt, subject, source }) => {
     if (dueAt === null) return Infinity;
     if (hasDueTime(dueAt)) return Date.parse(dueAt);
-    if (!subject || source === 'canvas') return endOf(dueAt);
-    const lesson = lessonsOn.get(dueAt)?.find(({ slot }) => keyOf(slot.subject) === keyOf(subject));
-    return lesson && lesson.start > now ? lesson.start : endOf(dueAt);
+    if (!subject || source === 'canvas') return getEndOfDay(dueAt);
+    const key = getSubjectKey(subject);
+    const lesson = lessonsByDate
+      .get(dueAt)
+      ?.find(({ slot }) => getSubjectKey(slot.subject) === key);
+    return lesson && lesson.start > now ? lesson.start : getEndOfDay(dueAt);
   };
 }

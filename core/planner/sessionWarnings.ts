@@ -3,12 +3,13 @@ import { MINUTE } from '../time/units';
 import { dateAt, type Clock } from '../time/zone';
 import { lessonsBetween } from '../timetable/lessons';
 import { bookingsOf } from './bookings';
+import { createHandInResolver } from './handIn';
 import type { ProposedSession } from './planChanges';
 import { overlaps } from './span';
 import type { Workload } from './workload';
 
-/** Why a session that the student is placing may be a mistake. None of this prevents saving it. */
-export function sessionWarnings(
+/** Returns the conflicts of a manually planned `session`. None of them blocks saving it. */
+export function getSessionWarnings(
   session: ProposedSession,
   workload: Workload,
   clock: Clock,
@@ -18,12 +19,9 @@ export function sessionWarnings(
   const span = { start, end: start + session.plannedMinutes * MINUTE };
   const warnings = new Set<string>();
 
-  const lessons = lessonsBetween(
-    workload.timetable,
-    dateAt(start, zone),
-    dateAt(span.end, zone),
-    zone,
-  );
+  const lessons = [
+    ...lessonsBetween(workload.timetable, dateAt(start, zone), dateAt(span.end, zone), zone),
+  ];
   for (const lesson of lessons) {
     if (overlaps(lesson, span)) warnings.add(`This overlaps your ${lesson.slot.subject} class`);
   }
@@ -34,7 +32,14 @@ export function sessionWarnings(
     warnings.add(`This overlaps another session${title ? `, for “${title}”` : ''}`);
   }
 
-  const dueAt = session.submissionId && workload.submissions.get(session.submissionId)?.dueAt;
-  if (dueAt && span.end > deadlineOf(dueAt, zone)) warnings.add('This ends after the deadline');
+  const submission = workload.submissions.get(session.submissionId ?? '');
+  if (submission?.dueAt) {
+    const getHandInTime = createHandInResolver(lessons, clock);
+    if (span.end > deadlineOf(submission.dueAt, zone)) {
+      warnings.add('This ends after the deadline');
+    } else if (span.end > getHandInTime(submission)) {
+      warnings.add(`This ends too late for your ${submission.subject} class on the due date`);
+    }
+  }
   return [...warnings];
 }

@@ -3,7 +3,7 @@ import { daysBetween } from '../time/plainDate';
 import { todayOf, type Clock } from '../time/zone';
 import { bookingsOf, type Booking, type SessionBooking } from './bookings';
 import { effortGauge } from './effort';
-import { handInTimes } from './handIn';
+import { createHandInResolver } from './handIn';
 import { studyDays, WEEK_DAYS, type StudyDay } from './studyDays';
 import { byUrgency, taskOf, workInSight, type Task } from './tasks';
 import type { Workload } from './workload';
@@ -30,8 +30,9 @@ export function situationOf(workload: Workload, clock: Clock): Situation<Session
   const days = studyDays(workload, Math.max(WEEK_DAYS, dayCount), clock);
 
   const effortOf = effortGauge(workload, clock.now);
-  const handInOf = handInTimes(days, clock);
-  const all = work.map((one) => taskOf(one.id, effortOf(one), handInOf(one))).sort(byUrgency);
+  const lessons = days.flatMap((day) => day.lessons);
+  const getHandInTime = createHandInResolver(lessons, clock);
+  const all = work.map((one) => taskOf(one.id, effortOf(one), getHandInTime(one))).sort(byUrgency);
   return {
     clock,
     preferences: workload.preferences,

@@ -1,6 +1,6 @@
 import { useWatch, type Control } from 'react-hook-form';
 import { sessionFrom, sessionSchema, type SessionValues } from '@foredue/core/planner/sessionForm';
-import { sessionWarnings } from '@foredue/core/planner/sessionWarnings';
+import { getSessionWarnings } from '@foredue/core/planner/sessionWarnings';
 import type { FocusSession } from '@foredue/core/records/focusSession';
 import { selectClock } from '@/store/clock/slice';
 import { useAppSelector } from '@/store/hooks';
@@ -15,5 +15,5 @@ export function useSessionWarnings(
   const clock = useAppSelector(selectClock);
   if (!sessionSchema(() => clock).isValidSync(values)) return [];
   const session = sessionFrom(values, clock.zone);
-  return sessionWarnings(session, { ...workload, sessions: otherSessions }, clock);
+  return getSessionWarnings(session, { ...workload, sessions: otherSessions }, clock);
 }
