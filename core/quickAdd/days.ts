@@ -6,7 +6,7 @@ import { spanOf, type Phrase } from './line';
 const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?';
 const BARE_WEEKDAY = new RegExp(`(?<!this )\\b${WEEKDAY}$`);
 const WEEKDAY_BEFORE = new RegExp(`\\b${WEEKDAY},? (?:the )?$`);
-const PART_OF_DAY = /^ (?:morning|afternoon|evening|night)\b/;
+const PART_OF_DAY = /^ (?:morning|lunchtime|afternoon|evening|night)\b/;
 const DAY_OF_MONTH = new RegExp(
   `(?<=\\b(?:the|due|by|on|${WEEKDAY}),? )(\\d\\d?)(?:st|nd|rd|th)\\b`,
   'g',
@@ -17,12 +17,17 @@ const WEEKS_BEFORE = /\b(?:(a|one|[1-9])|two) weeks? (?:on|from) $/;
 
 /** What students type, and chrono's words for it. */
 const RESPELLINGS: [RegExp, string][] = [
-  [/\b(?:tmw|tmro|tomo|tomoz|2moro|tomm?orr?ow)\b/g, 'tomorrow'],
+  [/\b(?:tmw|tmro|tomo|tomoz|(?:to|2)mm?orr?ow?|2mrw)\b/g, 'tomorrow'],
+  [/\b(?:tdy|2day)\b/g, 'today'],
+  [/\b(?:tonite|2nite|2night)\b/g, 'tonight'],
   [/\b((?:this |next )?)weds\b/g, '$1wed'],
-  [/\b(?:(?:the )?end of (?:the |this )?week|this week)\b/g, 'this friday'],
-  [/\b(?:the )?end of next week\b/g, 'friday next week'],
+  [/\b(?:(?:the )?end of (?:the |this )?|this )(?:week|wk)\b/g, 'this friday'],
+  [/\b(?:the )?end of next (?:week|wk)\b/g, 'friday next week'],
+  [/\bnext wk\b/g, 'next week'],
+  [/\bin (\d) wks?\b/g, 'in $1 weeks'],
   [/\bin a fortnight\b/g, 'in 2 weeks'],
-  [new RegExp(`\\bnext week,? (?:on )?(${WEEKDAY})\\b`, 'g'), '$1 next week'],
+  [new RegExp(`\\bnext (?:week|wk),? (?:on )?(${WEEKDAY})\\b`, 'g'), '$1 next week'],
+  [new RegExp(`\\b(${WEEKDAY}) next wk\\b`, 'g'), '$1 next week'],
 ];
 
 function respeltDays(line: string, today: PlainDate): Phrase<PlainDate>[] {

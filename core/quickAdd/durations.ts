@@ -5,6 +5,9 @@ const HOURS = String.raw`\s?(?:h|hrs?|hours?)`;
 // Of a range such as "10-15 mins", the longer time counts.
 const RANGE_START = String.raw`(?:\d\d?[-–])?`;
 
+/** Matches a unit that makes the preceding number a time. Excludes `h`, as in "ex 4h". */
+export const TIME_UNIT = String.raw`(?:m|mins?|minutes|hrs?|hours?|[ap]m)\b`;
+
 function form(source: string): RegExp {
   return new RegExp(String.raw`(?<![\w./-])${source}\b`, 'g');
 }
@@ -16,7 +19,10 @@ const FORMS: [RegExp, (first: number, second: number) => number][] = [
   // "400m" is a race.
   [form(String.raw`(?!\d00m\b)${RANGE_START}(\d{1,3})${MINUTES}`), (minutes) => minutes],
   [form(`(?:half|1/2)(?: an)?${HOURS}`), () => 30],
-  [form('(?:an|one) hour'), () => 60],
+  [form('(?:an|one) (?:hr|hour)'), () => 60],
+  [form('two (?:hrs|hours)'), () => 120],
+  [form('three (?:hrs|hours)'), () => 180],
+  [form('four (?:hrs|hours)'), () => 240],
   [form('(?:an )?hour and a half'), () => 90],
 ];
 

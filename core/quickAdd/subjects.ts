@@ -1,4 +1,5 @@
 import type { ClassSlot } from '../records/classSlot';
+import { TIME_UNIT } from './durations';
 import { fold, hasWords, spanOf, type Span } from './line';
 
 export interface Mention extends Span {
@@ -10,7 +11,10 @@ const SHORT_NAMES =
   `alg algebra bio biology calc calculus chem chemistry comp cs dt econ economics eng
   english french geo geog geography german gov hist history lit math maths pe phil phys physics
   psych psychology rs sci science soc spanish stat stats`.split(/\s+/);
-const SHORT_NAME = new RegExp(`\\b(${SHORT_NAMES.join('|')})(?: (?:sci|lit|lang))?\\b`, 'g');
+const SHORT_NAME = new RegExp(
+  `\\b(art hist|${SHORT_NAMES.join('|')})(?: (?:sci|lit|lang))?\\b`,
+  'g',
+);
 
 // With these, the name is part of the title's sentence: "history of jazz", "essay on art".
 const JOINED_AFTER = /^(?:[^\s,:の]| (?:of|and|in|&) )/;
@@ -18,12 +22,12 @@ const JOINED_BEFORE = /(?:[^\s,(]|\b(?:of|on|in|into|to|and|about|the|from) )$/;
 const TAG_BEFORE = /(?:#|\bfor )$/;
 
 // "Spanish 1/20" and "English 10 mins" do not name Spanish 1 and English 10.
-const NUMBER_GOES_ON = String.raw`(?<=\d)(?:[./:-]\d| (?:mins?|minutes|hrs?|hours?|[ap]m)\b)`;
+const NUMBER_SUFFIX = String.raw`(?<=\d)(?:[./:-]\d| ${TIME_UNIT})`;
 
 function namePattern(subject: string): RegExp {
   const letters = [...fold(subject).replace(/\s/g, '')];
   const name = letters.map((letter) => letter.replace(/[$()*+.?[\\\]^{|}]/, '\\$&')).join(' *');
-  return new RegExp(`(?<![a-z0-9])${name}(?!(?<=[a-z0-9])[a-z0-9]|${NUMBER_GOES_ON})`, 'g');
+  return new RegExp(`(?<![a-z0-9])${name}(?!(?<=[a-z0-9])[a-z0-9]|${NUMBER_SUFFIX})`, 'g');
 }
 
 function answersTo(subject: string, shortName: string): boolean {
@@ -33,6 +37,21 @@ function answersTo(subject: string, shortName: string): boolean {
   if (shortName.length === 2) return words.map((word) => word[0]).join('') === shortName;
   const stems = shortName.replace(/\b(math|stat|psyc)\w+/, '$1').split(' ');
   return stems.every((stem) => words.some((word) => word.startsWith(stem)));
+}
+
+/** Returns the subject that `shortName` abbreviates, or undefined if it is unknown or ambiguous. */
+function resolveShortName(
+  shortName: string,
+  subjects: readonly string[],
+  classes: readonly ClassSlot[],
+): string | undefined {
+  const matches = subjects.filter((subject) => answersTo(subject, shortName));
+  const timetabled = matches.filter((subject) => classes.some((slot) => slot.subject === subject));
+  const candidates = timetabled.length > 0 ? timetabled : matches;
+  if (candidates.length === 1) return candidates[0];
+  // "hist" resolves to History rather than Art History.
+  const singleWordNames = candidates.filter((subject) => !subject.includes(' '));
+  return singleWordNames.length === 1 ? singleWordNames[0] : undefined;
 }
 
 /** Where the line names one of the student's subjects, from the left; the longest name wins. */
@@ -47,10 +66,8 @@ export function findMentions(
       [...line.matchAll(namePattern(subject))].map((match) => ({ ...spanOf(match), subject })),
     );
   const inShort = [...line.matchAll(SHORT_NAME)].flatMap((match) => {
-    const answering = subjects.filter((name) => answersTo(name, match[0]));
-    const taught = answering.filter((name) => classes.some((slot) => slot.subject === name));
-    const [subject, rival] = taught.length > 0 ? taught : answering;
-    return subject && !rival ? { ...spanOf(match), subject } : [];
+    const subject = resolveShortName(match[0], subjects, classes);
+    return subject ? { ...spanOf(match), subject } : [];
   });
   return [...inFull, ...inShort]
     .sort((a, b) => a.start - b.start || b.end - a.end)

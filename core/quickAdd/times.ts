@@ -52,7 +52,7 @@ export function timeOnDay(
   words: { time: string; day: string },
   now: WallTime,
 ): WallTime {
-  const isAtNight = /night|evening/.test(words.day);
+  const isAtNight = /night|nite|evening/.test(words.day);
   if (isAtNight && /^(?:00|12):00/.test(time)) return LAST_MINUTE;
   const mayBeLater = time < '12:00' && !/(?<![:.\d])0\d|\d\s?a/.test(words.time);
   const isLater = mayBeLater && (isAtNight || (words.day.includes('today') && time <= now));
