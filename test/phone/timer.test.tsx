@@ -57,3 +57,20 @@ test('finishing the work stops its timer', async () => {
   await leaveAppFor(HOUR);
   expect(screen.getByText('10 minutes')).toBeVisible();
 });
+
+describe('a break whose screen was closed', () => {
+  beforeEach(async () => {
+    for (const name of ['Stop', 'Take a break', 'Close timer']) await tap(name);
+  });
+
+  test('is reopened from the timer bar', async () => {
+    await tap('Open timer: Break, running');
+    expect(await screen.findByText('until the next round')).toBeVisible();
+  });
+
+  test('has no timer bar after it ends', async () => {
+    await screen.findByRole('button', { name: /^Open timer/ });
+    await leaveAppFor(11 * MINUTE);
+    expect(screen.queryByRole('button', { name: /^Open timer/ })).toBeNull();
+  });
+});
