@@ -8,13 +8,13 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { outlookFor, type Outlook } from '@foredue/core/planner/outlook';
+import type { Outlook } from '@foredue/core/planner/outlook';
 import type { Submission } from '@foredue/core/records/submission';
 import { Text } from '@/components/ui/Text';
 import { selectAwaitsPast } from '@/store/account/slice';
 import { selectClock, selectToday } from '@/store/clock/slice';
 import { useAppSelector } from '@/store/hooks';
-import { selectWorkload } from '@/store/plan/selectors';
+import { selectOutlook, selectWorkload } from '@/store/plan/selectors';
 import { isAlarm, outlookText } from './outlookText';
 
 const selectInputs = createSelector(
@@ -34,8 +34,9 @@ export function StartByLabels({ children }: { children: ReactNode }): ReactNode 
     return () => cancelAnimationFrame(frame);
   }, [latest]);
 
+  // Shares the selector's cache, so that an open detail screen does not repeat the computation.
   const outlooks = useMemo(
-    () => ({ ...painted, byId: outlookFor(painted.workload, painted.clock) }),
+    () => ({ ...painted, byId: selectOutlook.memoizedResultFunc(painted.workload, painted.clock) }),
     [painted],
   );
   return <Outlooks value={outlooks}>{children}</Outlooks>;
