@@ -72,6 +72,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/#[0-9a-f]{6}|rgba?\\(/i]', message: 'Colours live in theme/.' },
+        {
+          selector: 'Literal[value=/\\bbasis-/][value=/\\bshrink\\b/]',
+          message:
+            'Yoga ignores the flex-basis of a lone child with grow and shrink, so the row never wraps on a phone. Replace shrink with max-w-full.',
+        },
       ],
     },
   },

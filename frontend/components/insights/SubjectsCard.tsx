@@ -44,7 +44,7 @@ export function SubjectsCard({ focus }: { focus: FocusedTime }): ReactNode {
             />
           )}
         </ChartFrame>
-        <View role="list" className="shrink grow basis-56 gap-2">
+        <View role="list" className="max-w-full grow basis-56 gap-2">
           {slices.map(({ label, color, minutes, share }, at) => (
             <View
               key={at}

@@ -35,7 +35,7 @@ export function SessionRow({ session, under, note, onMove, action }: SessionRowP
       <Touchable
         aria-label={`Move ${name}, ${facts}`}
         onPress={onMove}
-        className="shrink grow basis-40 flex-row gap-3 py-3 pl-3"
+        className="max-w-full grow basis-40 flex-row gap-3 py-3 pl-3"
       >
         <View className="w-1 rounded-full" style={{ backgroundColor: color }} />
         <View className="flex-1">

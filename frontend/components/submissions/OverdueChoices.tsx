@@ -47,7 +47,7 @@ export function OverdueChoices({
           className="mx-5 mb-2.5 rounded-2xl bg-card p-4"
         >
           <View className="flex-1 flex-row flex-wrap items-center gap-2">
-            <Text className="shrink grow basis-28">{item.title}</Text>
+            <Text className="max-w-full grow basis-28">{item.title}</Text>
             <DueBadge submission={item} />
           </View>
         </Checkbox>

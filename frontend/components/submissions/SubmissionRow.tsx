@@ -49,7 +49,7 @@ export const SubmissionRow = memo(function SubmissionRow({
         className="min-h-16 flex-1 justify-center gap-0.5 py-3 pr-3 web:-outline-offset-4"
       >
         <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-          <Text variant="strong" numberOfLines={3} className="shrink grow basis-28">
+          <Text variant="strong" numberOfLines={3} className="max-w-full grow basis-28">
             {title}
           </Text>
           <DueBadge submission={submission} />
