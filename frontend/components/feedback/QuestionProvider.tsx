@@ -28,7 +28,12 @@ function QuestionDialog({
   reply,
 }: Asked): ReactNode {
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => reply()}>
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => reply()}
+    >
       <ThemeScope className="flex-1">
         <Dialog visible dismissable={false} style={DIALOG}>
           <ScrollView contentContainerClassName="gap-2 px-6 pb-4">

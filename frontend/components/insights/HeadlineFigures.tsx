@@ -25,7 +25,8 @@ function Figure({ value, caption }: { value: string; caption: string }): ReactNo
       <Text variant="figure">
         {value.split(UNIT).map((part) =>
           UNIT.test(part) ? (
-            <Text key={part} variant="label">
+            // On Android, a nested text's line height applies to the whole line.
+            <Text key={part} variant="label" className="native:leading-8">
               {part}
             </Text>
           ) : (

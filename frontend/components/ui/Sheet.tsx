@@ -30,6 +30,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
     <Modal
       isVisible
       aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
       style={AT_BOTTOM}
       backdropColor={colors.scrim}
       backdropOpacity={1}
