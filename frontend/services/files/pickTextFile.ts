@@ -23,7 +23,7 @@ export async function pickTextFile({ types, maxBytes }: Wanted): Promise<TextFil
       );
     }
     const text = await file.text().catch(() => {
-      throw new ExplainedError('This file can’t be read as text.');
+      throw new ExplainedError('This file can’t be read as text. Save it as UTF-8 and try again.');
     });
     return { name: asset.name, text };
   } finally {
