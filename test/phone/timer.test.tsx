@@ -58,6 +58,23 @@ test('finishing the work stops its timer', async () => {
   expect(screen.getByText('10 minutes')).toBeVisible();
 });
 
+test('taking a break schedules its notification', async () => {
+  await tap('Stop');
+  await letTimePass(SECOND);
+  await tap('Take a break');
+  await letTimePass(SECOND);
+  expect(app.notifier.reminders).toMatchObject([{ title: 'Break’s over' }]);
+});
+
+test('ending a break early cancels its notification', async () => {
+  await tap('Stop');
+  await tap('Take a break');
+  await letTimePass(SECOND);
+  await tap('Finish');
+  await letTimePass(SECOND);
+  expect(app.notifier.reminders).toEqual([]);
+});
+
 describe('a break whose screen was closed', () => {
   beforeEach(async () => {
     for (const name of ['Stop', 'Take a break', 'Close timer']) await tap(name);

@@ -18,7 +18,7 @@ export function useReminderUpkeep(): void {
 
   useEffect(
     () => afterPaint(() => dispatch(refreshReminders())),
-    [dispatch, records, settings.reminders, clock],
+    [dispatch, records, settings.reminders, settings.studyBreak, clock],
   );
 
   const needsPermission =
