@@ -78,12 +78,6 @@ export const setHidden = (page, isHidden) =>
 export const untilInstalled = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
-export const shownNotices = (page) =>
-  page.evaluate(async () => {
-    const notices = await (await navigator.serviceWorker.ready).getNotifications();
-    return notices.map(({ title, body }) => `${title}: ${body}`);
-  });
-
 export async function chooseFile(page, opener, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, opener)]);
   await chooser.setFiles(file);

@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { getShownNotifications, recordNotifications } from './notifications';
 import {
   addSubmission,
   button,
@@ -6,7 +7,6 @@ import {
   openTab,
   row,
   setHidden,
-  shownNotices,
   startTrialOnMonday,
   tap,
   text,
@@ -15,6 +15,7 @@ import {
 test.use({ permissions: ['notifications'] });
 
 test.beforeEach(async ({ page }) => {
+  await recordNotifications(page);
   await startTrialOnMonday(page);
   await addSubmission(page, { Title: 'Essay', Subject: 'English' });
   await row(page, 'Essay').click();
@@ -35,10 +36,12 @@ test('a session planned two minutes ahead is announced at its start, and the not
   await tap(page, 'Save');
   await expect(text(page, 'Today, 9:12')).toBeVisible();
   await page.clock.pauseAt('2026-11-02T09:11:58Z');
-  expect(await shownNotices(page)).toEqual([]);
+  expect(await getShownNotifications(page)).toEqual([]);
 
   await page.clock.runFor(2000);
-  await expect.poll(() => shownNotices(page)).toEqual(['Essay: Time to start · 25 min · Library']);
+  await expect
+    .poll(() => getShownNotifications(page))
+    .toEqual(['Essay: Time to start · 25 min · Library']);
   await page.clock.resume();
 
   await context.serviceWorkers()[0].evaluate(async () => {
@@ -58,7 +61,9 @@ test('a one-minute session completes during 90 seconds in the background', async
 
   await setHidden(page, true);
   await page.clock.fastForward(90_000);
-  await expect.poll(() => shownNotices(page)).toEqual(['Time’s up: 1 min focused · Essay']);
+  await expect
+    .poll(() => getShownNotifications(page))
+    .toEqual(['Time’s up: 1 min focused · Essay']);
   await setHidden(page, false);
 
   await expect(text(page, 'Session complete')).toBeVisible();
