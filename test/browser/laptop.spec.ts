@@ -7,6 +7,7 @@ import {
   button,
   expectHome,
   field,
+  openTab,
   row,
   startTrial,
   tap,
@@ -80,6 +81,7 @@ test('it can be installed, asks to keep its storage, and opens with no connectio
   await context.setOffline(true);
   await page.goto('/insights');
   await tap(page, 'Back');
+  await openTab(page, 'Home');
   await expect(row(page, 'Essay')).toBeVisible();
 });
 

@@ -3,7 +3,7 @@ import { aChange } from '../harness/changes';
 import { aCourse, anAssignment, resetSchool } from '../harness/school';
 import { expectAccessible } from './accessibility';
 import { test as base, expect } from './fixtures';
-import { button, field, openSignedIn, startTrial, tap, text } from './student';
+import { button, field, openSignedIn, openTab, startTrial, tap, text } from './student';
 
 const test = base.extend({
   async student({ page, backend, standIn }, provide) {
@@ -50,6 +50,7 @@ test('Canvas brings an assignment in once, and Disconnect leaves it', async ({
   await confirmWith(page, 'Disconnect');
   await expect(field(page, 'Canvas address')).toBeEmpty();
   await tap(page, 'Back');
+  await openTab(page, 'Home');
   await expectShown(page, 'Essay draft');
 });
 
@@ -68,6 +69,7 @@ test('a revoked token says so, also on Home, keeps the work, and can be replaced
   await expectShown(page, 'Token invalid');
   await expectAccessible(page);
   await tap(page, 'Back');
+  await openTab(page, 'Home');
   await expectShown(page, 'Canvas: Token invalid');
   await expectShown(page, 'Essay draft');
 

@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { create } from 'axios';
-import { useLinkingURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
 import { MINUTE, SECOND } from '@foredue/core/time/units';
 import { createFakeApi } from '../fakes/fakeApi';
 import {
@@ -17,6 +15,7 @@ import {
   tap,
   type,
 } from './launchApp';
+import { launchUrl } from './launchUrl';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
@@ -46,16 +45,28 @@ async function signInByCode(email) {
   await findControl('Home', 'tab');
 }
 
-test('a sign-in link launches the app, and signs in the phone that asked', async () => {
+async function launchFromSignInLink(email) {
   const app = await launchApp(services);
-  const link = `foredue://sign-in#token=${(await askForMail(MAYA)).token}`;
+  const { token } = await askForMail(email);
   app.close();
+  launchUrl.value = `foredue://sign-in#token=${token}`;
+  return launchApp(services);
+}
 
-  Linking.getInitialURL.mockResolvedValueOnce(link);
-  useLinkingURL.mockReturnValue(link);
-  await launchApp(services);
+test('a sign-in link launches the app, and signs in the phone that asked', async () => {
+  await launchFromSignInLink(MAYA);
   await tap('Settings', 'tab');
   expect(await screen.findByText(MAYA)).toBeVisible();
+});
+
+test('a JavaScript reload does not reopen the sign-in link that launched the app', async () => {
+  const app = await launchFromSignInLink(MAYA);
+  await findControl('Home', 'tab');
+  app.close();
+
+  await launchApp(services);
+  await letTimePass(SECOND);
+  expect(screen.getByText(EMPTY_HOME)).toBeVisible();
 });
 
 test('Google returns by the app’s scheme, with PKCE, and the trial’s work is uploaded', async () => {

@@ -40,11 +40,16 @@ jest.mock('expo-localization', () => ({
     { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: true },
   ],
 }));
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path) => `foredue://${path}`,
-  useLinkingURL: jest.fn(() => null),
-}));
+jest.mock('expo-linking', () => {
+  const { launchUrl } = jest.requireActual('./launchUrl');
+  return {
+    ...jest.requireActual('expo-linking'),
+    createURL: (path) => `foredue://${path}`,
+    getLinkingURL: () => launchUrl.value,
+    useLinkingURL: () => jest.requireActual('react').useState(launchUrl.value)[0],
+    clearInitialURL: () => (launchUrl.value = null),
+  };
+});
 
 // Android's picker dialogs. A test says what the next one answers.
 const dialog = { open: jest.fn() };

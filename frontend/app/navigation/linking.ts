@@ -1,14 +1,37 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import { CONSENT_RETURN } from '@foredue/core/api/auth';
-import type { Routes } from './routes';
+import type { Routes, TabRoutes } from './routes';
+
+/** The parent tab of a screen, by the first segment of its path. The default is Home. */
+const PARENT_TABS = new Map<string | undefined, keyof TabRoutes>([
+  ['plan', 'Plan'],
+  ['insights', 'Plan'],
+  ['timer', 'Plan'],
+  ['timetable', 'Timetable'],
+  ['settings', 'Settings'],
+  ['privacy', 'Settings'],
+]);
+
+/** Selects the parent tab under a deep-linked screen, so that Back returns to that tab. */
+const getStateWithParentTab: typeof getStateFromPath = (path, config) => {
+  // SignInLinkScreen reads the token from the fragment itself.
+  const pathWithoutFragment = path.replace(/#.*/, '');
+  const state = getStateFromPath(pathWithoutFragment, config);
+  const parentTab = PARENT_TABS.get(/[a-z]+/.exec(pathWithoutFragment)?.[0]);
+  const [tabsRoute, screenRoute] = state?.routes ?? [];
+  if (!parentTab || !tabsRoute || !screenRoute) return state;
+  const tabsState = { routes: [{ name: parentTab }] };
+  return { ...state, routes: [{ ...tabsRoute, state: tabsState }, screenRoute] };
+};
 
 export const linking: LinkingOptions<Routes> = {
   prefixes: [createURL('')],
+  // The default discards the launch URL if the native call takes more than 150 ms.
+  getInitialURL: getLinkingURL,
   // The consent request is waiting for this one.
   filter: (url) => !url.startsWith(CONSENT_RETURN.app),
-  // A sign-in link's token is in the fragment, which its screen reads for itself.
-  getStateFromPath: (path, config) => getStateFromPath(path.replace(/#.*/, ''), config),
+  getStateFromPath: getStateWithParentTab,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLinkingURL } from 'expo-linking';
+import { clearInitialURL, useLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { ApiError } from '@/services/api/api';
@@ -33,6 +33,8 @@ export function useSignInLink(): SignInLink {
 
   useEffect(() => {
     if (!token) return;
+    // The native module caches the URL, so a JavaScript reload would open this link again.
+    clearInitialURL();
     dispatch(inspectLink(token))
       .then(({ email, wasAskedHere }) =>
         // Someone else's link would take this device's work into their account, so others ask first.
