@@ -6,11 +6,16 @@ export type PlainDate = string;
 /** Monday is 1 and Sunday is 7. */
 export type Weekday = number;
 
-/** Years run from 1900 to 2999. Any other is a slip of the finger, such as "0027" for 2027. */
+// The pattern checks the month's range because Hermes parses month 13 as the next January.
+const DATE_PATTERN = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const SHORTEST_MONTH_DAYS = 28;
+
+/** Accepts the years 1900 to 2999. Any other is a typing error, such as "0027" for 2027. */
 export function isPlainDate(text: string): boolean {
-  if (!/^(19|2\d)\d\d-\d\d-\d\d$/.test(text)) return false;
-  // Date rolls 30 February over into March instead of refusing it.
-  return new Date(text).getUTCDate() === Number(text.slice(8));
+  if (!DATE_PATTERN.test(text)) return false;
+  const day = Number(text.slice(8));
+  // Date overflows 30 February into March instead of rejecting it.
+  return day <= SHORTEST_MONTH_DAYS || new Date(text).getUTCDate() === day;
 }
 
 export function utcDateOf(time: number): PlainDate {
