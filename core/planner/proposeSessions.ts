@@ -1,6 +1,7 @@
 import { DAY } from '../time/units';
 import type { Booking } from './bookings';
 import { freeTimeIn } from './freeTime';
+import { packByUrgency } from './packByUrgency';
 import { packEarly } from './packEarly';
 import { packLate } from './packLate';
 import { firstSessionLength, upToFive } from './sessionLength';
@@ -8,7 +9,6 @@ import { withBookings, withDailyMax, type Situation } from './situation';
 import { spread } from './spread';
 import { WEEK_DAYS } from './studyDays';
 import { unbooked, withoutSessions, type Task } from './tasks';
-import { tightestOrder } from './tightestOrder';
 
 /** Days filled only halfway, which leaves room for the work that has not been set yet. */
 function atEasyPace(situation: Situation): Situation {
@@ -31,9 +31,10 @@ function workForThisWeek(situation: Situation): Task[] {
  * missed, the tasks up to the one that came short are packed tightly instead.
  */
 function arrange(tasks: readonly Task[], week: Situation, tightCount = 0): Booking[] {
+  const tightOrder = packByUrgency(tasks.slice(0, tightCount), week).map(({ task }) => task);
   const free = freeTimeIn(week);
   const placements = [
-    ...packEarly(tightestOrder(tasks.slice(0, tightCount), week), free),
+    ...packEarly(tightOrder, free),
     ...tasks.slice(tightCount).map((task) => spread(task, free, week.clock.zone)),
   ];
   const lastShort = placements.map(({ left }) => left > 0).lastIndexOf(true);

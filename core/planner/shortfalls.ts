@@ -1,8 +1,7 @@
-import { freeTimeIn } from './freeTime';
-import { packEarly, type Placement } from './packEarly';
+import { packByUrgency } from './packByUrgency';
+import type { Placement } from './packEarly';
 import type { Situation } from './situation';
 import { unbooked } from './tasks';
-import { tightestOrder } from './tightestOrder';
 
 export interface Shortfall {
   submissionId: string;
@@ -15,7 +14,7 @@ export interface Shortfall {
 /** All the work that has no session yet, done as soon as it can be. */
 export function earliestFinish(situation: Situation): Placement[] {
   const tasks = unbooked(situation.tasks, situation.bookings);
-  return packEarly(tightestOrder(tasks, situation), freeTimeIn(situation));
+  return packByUrgency(tasks, situation);
 }
 
 function withoutGuesses(situation: Situation): Situation {
