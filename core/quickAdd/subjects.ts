@@ -49,9 +49,10 @@ function resolveShortName(
   const timetabled = matches.filter((subject) => classes.some((slot) => slot.subject === subject));
   const candidates = timetabled.length > 0 ? timetabled : matches;
   if (candidates.length === 1) return candidates[0];
-  // "hist" resolves to History rather than Art History.
-  const singleWordNames = candidates.filter((subject) => !subject.includes(' '));
-  return singleWordNames.length === 1 ? singleWordNames[0] : undefined;
+  // "hist" resolves to History, because Art History matches only by containing that word.
+  return candidates.find((subject) =>
+    candidates.every((other) => fold(other).split(' ').includes(fold(subject))),
+  );
 }
 
 /** Where the line names one of the student's subjects, from the left; the longest name wins. */

@@ -99,3 +99,8 @@ describe('whatever is typed', () => {
     );
   });
 });
+
+test('a short name that matches two unrelated subjects stays in the title', () => {
+  const subjects = ['Engineering', 'English Literature'];
+  expect(read('eng essay', { subjects })).toEqual(['eng essay', '', '', '']);
+});
