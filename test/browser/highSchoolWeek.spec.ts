@@ -3,6 +3,7 @@ import {
   addClass,
   button,
   choose,
+  expectPath,
   field,
   fillIn,
   openTab,
@@ -70,6 +71,7 @@ test('a high-school week with eight subjects, A/B weeks and a day off', async ({
     await tap(page, 'Plan my week');
     await tap(page, 'Accept plan');
     await expect(button(page, 'Start Worksheet, Today, 16:00')).toBeVisible();
+    await expectPath(page, '/plan');
     await returnAt(page, '2026-11-02T16:00Z', '/plan');
     await workThrough(page, 'Worksheet', 30, 'Mark done');
   });

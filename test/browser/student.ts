@@ -12,6 +12,9 @@ export const choose = (page, name) => page.getByRole('radio', { name, exact: tru
 export const expectHome = (page) =>
   expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 
+/** Closing a screen updates the URL asynchronously. Await this before a reload or a `goto`. */
+export const expectPath = (page, path) => expect(page).toHaveURL((url) => url.pathname === path);
+
 export async function startTrial(page) {
   await page.goto('/');
   await tap(page, 'Try without account');
@@ -47,6 +50,7 @@ export async function addSubmission(page, fields, chips = []) {
   for (const chip of chips) await tap(page, chip);
   await tap(page, 'Save');
   await expect(row(page, fields.Title).first()).toBeVisible();
+  await expectPath(page, '/');
 }
 
 /** From the timetable, in a cell such as "Tuesday, period 2". */
@@ -56,6 +60,7 @@ export async function addClass(page, cell, fields, week?) {
   if (week) await choose(page, week);
   await tap(page, 'Save');
   await expect(button(page, `${fields.Subject}, ${cell}`)).toBeVisible();
+  await expectPath(page, '/timetable');
 }
 
 /** A Monday in the past, since the server caps stamps from the future. */
@@ -103,6 +108,7 @@ export async function workThrough(page, title, minutes, answer) {
   await expect(text(page, `${minutes} focused minutes`)).toBeVisible();
   await tap(page, answer);
   await expect(button(page, 'Plan my week')).toBeVisible();
+  await expectPath(page, '/plan');
 }
 
 export const chooseCalendar = (page, content) =>

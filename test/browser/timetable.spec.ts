@@ -1,5 +1,15 @@
 import { expect, test } from './fixtures';
-import { addClass, button, field, openTab, row, startTrialOnMonday, tap, text } from './student';
+import {
+  addClass,
+  button,
+  expectPath,
+  field,
+  openTab,
+  row,
+  startTrialOnMonday,
+  tap,
+  text,
+} from './student';
 
 const MATHS = 'Maths, Tuesday, period 2';
 
@@ -70,6 +80,7 @@ test('a deleted class can be brought back, and a new term clears the grid', asyn
   await expect(button(page, 'Add class: Tuesday, period 2')).toBeVisible();
   await tap(page, 'Undo');
   await expect(button(page, MATHS)).toBeVisible();
+  await expectPath(page, '/timetable');
 
   await page.goto('/timetable/term');
   await tap(page, 'Start a new term');

@@ -4,6 +4,7 @@ import { LAPTOP } from './chromium';
 import { expect, test } from './fixtures';
 import {
   choose,
+  expectPath,
   field,
   fillIn,
   MONDAY_MORNING,
@@ -58,6 +59,7 @@ test('a university week with Canvas, on a phone and a laptop', async ({
     await openTab(laptop, 'Plan');
     await tap(laptop, 'Plan my week');
     await tap(laptop, 'Accept plan');
+    await expectPath(laptop, '/plan');
     await expect.poll(() => account.records('focusSession')).toHaveLength(3);
 
     await bothReturnAt('2026-11-02T16:00Z');
