@@ -28,7 +28,7 @@ const wordsCutOff = (page) =>
 
 for (const { appearance, textSize, ...viewport } of LOOKS) {
   test.describe(`${viewport.width} wide, ${appearance}, text at ${textSize}`, () => {
-    test.use({ viewport, reducedMotion: 'reduce', permissions: ['notifications'] });
+    test.use({ viewport });
 
     for (const [tour, stops] of Object.entries({ NEWCOMER, WORK, SETUP })) {
       test(`the ${tour.toLowerCase()} screens fit and are accessible`, async ({

@@ -12,8 +12,6 @@ import {
   text,
 } from './student';
 
-test.use({ permissions: ['notifications'] });
-
 test.beforeEach(async ({ page }) => {
   await recordNotifications(page);
   await startTrialOnMonday(page);

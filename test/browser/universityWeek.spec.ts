@@ -83,6 +83,7 @@ test('a university week with Canvas, on a phone and a laptop', async ({
     await untilInstalled(phone);
     await phone.context().setOffline(true);
     await bothReturnAt('2026-11-04T09:00Z');
+    await expect(text(phone, 'Offline – changes will sync')).toBeVisible();
     for (const [page, title] of [
       [phone, 'Sources'],
       [laptop, 'Outline'],
