@@ -5,8 +5,8 @@ const HOURS = String.raw`\s?(?:h|hrs?|hours?)`;
 // Of a range such as "10-15 mins", the longer time counts.
 const RANGE_START = String.raw`(?:\d\d?[-–])?`;
 
-/** Matches a unit that makes the preceding number a time. Excludes `h`, as in "ex 4h". */
-export const TIME_UNIT = String.raw`(?:m|mins?|minutes|hrs?|hours?|[ap]m)\b`;
+/** Matches a unit that makes the preceding number a time. Excludes the ambiguous `h` and `m`. */
+export const TIME_UNIT = String.raw`(?:mins?|minutes|hrs?|hours?|[ap]m)\b`;
 
 function form(source: string): RegExp {
   return new RegExp(String.raw`(?<![\w./-])${source}\b`, 'g');

@@ -9,7 +9,7 @@ const MONTHS = `jan january feb february mar march apr april may jun june jul ju
 const LABEL = String.raw`(?:\b(?:${LABELS.join('|')})s?\.?|[#§])\s?`;
 const NUMBERS = String.raw`\d+[a-z]?(?:[-–/.:,&]\d+[a-z]?)*\b`;
 // In "questions 45m" and "slides 20 jan" the number is not the label's; in "ch 3 jan 20" it is.
-const HAS_UNIT = String.raw`[\d:.]+\s?${TIME_UNIT}`;
+const HAS_UNIT = String.raw`[\d:.]+\s?(?:m\b|${TIME_UNIT})`;
 const HAS_MONTH = String.raw`\d+\s(?:${MONTHS.join('|')})\b(?!\s\d\d?(?:st|nd|rd|th)?(?:\s|$))`;
 const OWN_NUMBERS = `(?!${HAS_UNIT}|${HAS_MONTH})${NUMBERS}`;
 const NUMBERED = `(?:${LABEL}|(?<!next )\\blesson )${OWN_NUMBERS}(?: (?:and|&) ${OWN_NUMBERS})*`;
