@@ -8,14 +8,12 @@ export type Weekday = number;
 
 // The pattern checks the month's range because Hermes parses month 13 as the next January.
 const DATE_PATTERN = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const SHORTEST_MONTH_DAYS = 28;
 
 /** Accepts the years 1900 to 2999. Any other is a typing error, such as "0027" for 2027. */
 export function isPlainDate(text: string): boolean {
   if (!DATE_PATTERN.test(text)) return false;
-  const day = Number(text.slice(8));
   // Date overflows 30 February into March instead of rejecting it.
-  return day <= SHORTEST_MONTH_DAYS || new Date(text).getUTCDate() === day;
+  return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export function utcDateOf(time: number): PlainDate {
